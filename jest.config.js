@@ -1,0 +1,27 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dev/package.json'];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      // Logic without React Native, on plain Node.
+      displayName: 'services',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{services,dev,plugins,watch}/**/*.test.ts'],
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: [
+        '<rootDir>/*.test.{ts,tsx}',
+        '<rootDir>/{components,constants,contexts,hooks,modules,platform}/**/*.test.{ts,tsx}',
+      ],
+      setupFiles: ['<rootDir>/dev/testing/setUpReactNative.js'],
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+    },
+  ],
+};

@@ -1,0 +1,10 @@
+import type { Unsubscribe } from './subscription';
+
+export interface DeviceClock {
+  /** The phone's wall clock in Unix milliseconds. The user can set it to any value. */
+  getTimeMs(): number;
+  /** Never decreases. Its origin changes with each process, and it can pause during deep sleep. */
+  getMonotonicMs(): number;
+  /** Can fire late, or never, in the background: compare a stored deadline as well. */
+  setTimer(callback: () => void, delayMs: number): Unsubscribe;
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** `operation` is a fixed name such as `tracking.startUpdates`, never user data. Never throws. */
+  reportError(error: unknown, operation: string): void;
+}

@@ -1,0 +1,4 @@
+export interface RandomSource {
+  createUuid(): string;
+  createRandomBytes(byteCount: number): Uint8Array;
+}
