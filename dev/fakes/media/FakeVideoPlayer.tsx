@@ -1,0 +1,42 @@
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+
+import type { VideoPlayerProps } from '@/platform/media';
+
+export function FakeVideoPlayer({
+  ref,
+  uri,
+  isPlaying,
+  onProgress,
+  onEnd,
+  onError,
+}: VideoPlayerProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const reportPlayError = useEffectEvent((error: Error) => {
+    // A pause rejects a pending play().
+    if (error.name !== 'AbortError') onError(error);
+  });
+
+  useEffect(() => {
+    if (isPlaying) videoRef.current?.play().catch(reportPlayError);
+    else videoRef.current?.pause();
+  }, [isPlaying]);
+
+  useImperativeHandle(ref, () => ({
+    seekTo(positionMs) {
+      if (videoRef.current) videoRef.current.currentTime = positionMs / 1000;
+    },
+  }));
+
+  return (
+    <video
+      ref={videoRef}
+      src={uri}
+      muted
+      playsInline
+      style={{ position: 'absolute', width: '100%', height: '100%' }}
+      onTimeUpdate={({ currentTarget }) => onProgress(currentTarget.currentTime * 1000)}
+      onEnded={onEnd}
+      onError={({ currentTarget }) => onError(new Error(currentTarget.error?.message))}
+    />
+  );
+}
