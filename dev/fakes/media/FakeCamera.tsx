@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 
 import type { CameraProps } from '@/platform/media';
 
@@ -14,18 +14,17 @@ export function FakeCamera({ ref, facing, onReady }: CameraProps): ReactElement 
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const recorderRef = useRef<MediaRecorder>(null);
   const isMirrored = facing === 'front';
-  const reportReady = useEffectEvent(onReady);
 
   useEffect(() => {
     const context = canvasRef.current?.getContext('2d');
     if (!context) return undefined;
     drawScene(context, 0, isMirrored);
-    reportReady();
+    onReady();
     const timer = setInterval(() => {
       if (recorderRef.current) drawScene(context, performance.now(), isMirrored);
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isMirrored]);
+  }, [isMirrored, onReady]);
 
   useImperativeHandle(ref, () => ({
     takePhoto() {

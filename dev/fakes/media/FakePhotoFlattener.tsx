@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import type { ImageFile, PhotoFlattenerProps } from '@/platform/media';
 
@@ -47,13 +47,15 @@ export function FakePhotoFlattener({
   onError,
 }: PhotoFlattenerProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
-  const startFlattening = useEffectEvent(() => {
+  const hasStartedRef = useRef(false);
+
+  useEffect(() => {
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
     const svg = containerRef.current?.querySelector('svg');
     if (svg) flattenPhoto(photo, svg).then(onFlatten, onError);
     else onError(new Error('children must contain an SVG'));
-  });
-
-  useEffect(() => startFlattening(), []);
+  }, [photo, onFlatten, onError]);
 
   return (
     <div ref={containerRef} hidden>

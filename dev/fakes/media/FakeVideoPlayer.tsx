@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 
 import type { VideoPlayerProps } from '@/platform/media';
 
@@ -11,15 +11,17 @@ export function FakeVideoPlayer({
   onError,
 }: VideoPlayerProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
-  const reportPlayError = useEffectEvent((error: Error) => {
-    // A pause rejects a pending play().
-    if (error.name !== 'AbortError') onError(error);
-  });
 
   useEffect(() => {
-    if (isPlaying) videoRef.current?.play().catch(reportPlayError);
-    else videoRef.current?.pause();
-  }, [isPlaying]);
+    if (!isPlaying) {
+      videoRef.current?.pause();
+      return;
+    }
+    videoRef.current?.play().catch((error: Error) => {
+      // A pause rejects a pending play().
+      if (error.name !== 'AbortError') onError(error);
+    });
+  }, [isPlaying, onError]);
 
   useImperativeHandle(ref, () => ({
     seekTo(positionMs) {
