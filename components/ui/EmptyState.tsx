@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, sizes, spacing, type Tone } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+interface HeroProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: ReactNode;
+}
+
+/** A large icon over a centered title and explanation. */
+export function Hero({ icon, tone = 'info', title, message }: HeroProps): ReactElement {
+  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  return (
+    <View style={styles.hero}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 108} shape="circle" />
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        align="center"
+        style={{ marginTop: isCompact ? spacing.xs : spacing.lg }}
+      >
+        {title}
+      </AppText>
+      <AppText color={colors.secondary} align="center" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+interface EmptyStateProps extends HeroProps {
+  action?: { label: string; icon?: IconName; onPress: () => void };
+}
+
+/** Grows to fill its parent. Put it in a scroll view, since large text can overflow. */
+export function EmptyState({ action, ...heroProps }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <Hero {...heroProps} />
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  title: string;
+  message?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({
+  title,
+  message = 'Nothing has been lost. Try again in a moment.',
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon="warning"
+      tone="danger"
+      title={title}
+      message={message}
+      action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: 6 },
+  message: { maxWidth: '100%', width: 320 },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.lg,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii } from '@/constants/theme';
+
+interface ProgressBarProps {
+  label: string;
+  /** 0 to 1. */
+  fraction: number;
+  color?: string;
+}
+
+export function ProgressBar({
+  label,
+  fraction,
+  color = colors.progress,
+}: ProgressBarProps): ReactElement {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: color }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 8, borderRadius: radii.round, backgroundColor: colors.raised },
+  fill: { height: '100%', borderRadius: radii.round },
+});
