@@ -1085,6 +1085,10 @@ components:
         bpm: { type: integer, minimum: 0, maximum: 300, description: 'For `noSignal`, the last sample, or 0.' }
         kind: { $ref: '#/components/schemas/HrAlertKind' }
         raisedAt: { type: string, format: date-time }
+        gapStartedAt:
+          type: string
+          format: date-time
+          description: For `noSignal`, the time of the last sample. Defaults to the last one that the server has.
     HrAlert:
       type: object
       required: [id, userId, bpm, kind, raisedAt, state, acknowledgedBy, acknowledgedAt]
