@@ -6,6 +6,7 @@ import type { CrashReporter } from './crashReporter';
 import type { DatabaseDriver } from './database';
 import type { Haptics } from './haptics';
 import type { LocationSource } from './location';
+import type { MediaPlatform } from './media';
 import type { Network } from './network';
 import type { Notifier } from './notifications';
 import type { RandomSource } from './random';
@@ -25,6 +26,7 @@ export interface Platform {
   database: DatabaseDriver;
   haptics: Haptics;
   location: LocationSource;
+  media: MediaPlatform;
   network: Network;
   notifier: Notifier;
   random: RandomSource;

@@ -6,6 +6,7 @@ import { createFakeBattery, type FakeBattery } from './battery';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeDatabaseDriver, type FakeDatabaseDriver } from './database';
 import { createFakeLocationSource, type FakeLocationSource } from './location';
+import { createFakeMediaPlatform, type FakeMediaPlatform } from './media';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifier, type FakeNotifier } from './notifier';
 import {
@@ -31,6 +32,7 @@ export interface FakePlatform extends Platform {
   database: FakeDatabaseDriver;
   haptics: FakeHaptics;
   location: FakeLocationSource;
+  media: FakeMediaPlatform;
   network: FakeNetwork;
   notifier: FakeNotifier;
   secureStore: FakeKeyValueStore;
@@ -45,6 +47,7 @@ const webCryptoRandom: RandomSource = {
 
 /** One phone. Starting new services on the same platform is a restart of the app. */
 export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakePlatform {
+  const network = overrides.network ?? createFakeNetwork();
   return {
     appState: createFakeAppState(),
     backgroundConnection: createFakeBackgroundConnection(),
@@ -55,7 +58,8 @@ export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakeP
     database: createFakeDatabaseDriver(),
     haptics: createFakeHaptics(),
     location: createFakeLocationSource(),
-    network: createFakeNetwork(),
+    media: createFakeMediaPlatform(network.httpAdapter),
+    network,
     notifier: createFakeNotifier(),
     random: webCryptoRandom,
     secureStore: createFakeKeyValueStore(),

@@ -3,7 +3,10 @@ import axios from 'axios';
 import type { Transport } from './network';
 
 /** Reaches a real server from a browser or from Node, which passes the `ws` package's class. */
-export function createHttpTransport(serverUrl: string, WebSocketClass: typeof WebSocket): Transport {
+export function createHttpTransport(
+  serverUrl: string,
+  WebSocketClass: typeof WebSocket,
+): Transport {
   return {
     serverUrl,
     httpAdapter: axios.getAdapter(['xhr', 'http']),

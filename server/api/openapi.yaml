@@ -290,8 +290,7 @@ paths:
       operationId: uploadMedia
       summary: Upload a photo (15 MB) or a video (100 MB)
       description: |
-        The parts come in the order `metadata`, optional `thumbnail`, `file`. A client that can send
-        only one file part gives the thumbnail as base64 text in a `thumbnailBase64` part. Repeating
+        The parts come in the order `metadata`, optional `thumbnail`, `file`. Repeating
         an `id` returns the stored item to its author.
       requestBody:
         required: true
@@ -303,7 +302,6 @@ paths:
               properties:
                 metadata: { $ref: '#/components/schemas/MediaMetadata' }
                 thumbnail: { type: string, format: binary }
-                thumbnailBase64: { type: string }
                 file: { type: string, format: binary }
       responses:
         '200': { $ref: '#/components/responses/MediaItemResponse' }
@@ -996,10 +994,11 @@ components:
     MediaItem:
       type: object
       required:
-        [id, authorId, conversationId, type, contentType, sizeBytes, fileUrl, thumbnailUrl, caption, annotationLayer, lat, lon, capturedAt]
+        [id, authorId, authorName, conversationId, type, contentType, sizeBytes, fileUrl, thumbnailUrl, caption, annotationLayer, lat, lon, capturedAt]
       properties:
         id: { type: string, format: uuid }
         authorId: { type: string, format: uuid }
+        authorName: { type: string }
         conversationId: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/MediaType' }
         contentType: { type: string }
