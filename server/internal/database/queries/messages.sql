@@ -1,0 +1,37 @@
+-- name: InsertMessages :copyfrom
+INSERT INTO messages (
+    id, agency_id, conversation_id, sequence, sender_id, sender_kind, sender_name, body_ciphertext,
+    ack_required, is_silent, media_id, recipient_ids, pending_ack_user_ids, created_at, received_at
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15);
+
+-- Not restricted by agency, because a client-generated id can collide with that of any agency.
+-- name: ListExistingMessageIDs :many
+SELECT id FROM messages WHERE id = ANY (@ids::uuid[]);
+
+-- name: ListMessagesByID :many
+SELECT id, conversation_id, sequence, sender_id, sender_kind, sender_name, body_ciphertext, ack_required,
+    is_silent, is_delivered, media_id, created_at, received_at, ack_closed_at,
+    (CASE WHEN ack_required THEN recipient_ids END)::uuid[] AS ack_recipient_ids
+FROM messages
+WHERE agency_id = @agency_id AND id = ANY (@ids::uuid[]);
+
+-- name: ListMessageHistoryIDs :many
+SELECT id FROM messages
+WHERE conversation_id = @conversation_id AND sequence < @before_sequence
+ORDER BY sequence DESC
+LIMIT @page_size;
+
+-- name: ListPendingAckMessages :many
+SELECT messages.id, messages.conversation_id FROM messages
+WHERE ack_required AND pending_ack_user_ids @> ARRAY[@user_id::uuid]
+    AND EXISTS (
+        SELECT FROM conversation_members AS members
+        WHERE members.conversation_id = messages.conversation_id AND members.user_id = @user_id
+    )
+ORDER BY received_at, sequence;
+
+-- name: CloseIntegrationMessageAcks :many
+UPDATE messages SET ack_closed_at = @now::timestamptz, pending_ack_user_ids = '{}'
+WHERE agency_id = @agency_id AND conversation_id = @conversation_id
+    AND sender_kind = 'integration' AND ack_required AND ack_closed_at IS NULL
+RETURNING id;
