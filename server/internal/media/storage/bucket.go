@@ -91,10 +91,11 @@ func (b bucket) OpenObject(ctx context.Context, key string) (Object, error) {
 }
 
 func (b bucket) DeleteObject(ctx context.Context, key string) error {
-	return errors.Join(
-		b.client.RemoveIncompleteUpload(ctx, b.name, b.getObjectName(key)),
-		b.client.RemoveObject(ctx, b.name, b.getObjectName(key), minio.RemoveObjectOptions{}),
-	)
+	err := b.client.RemoveIncompleteUpload(ctx, b.name, b.getObjectName(key))
+	if err != nil && minio.ToErrorResponse(err).Code != minio.NoSuchUpload {
+		return err
+	}
+	return b.client.RemoveObject(ctx, b.name, b.getObjectName(key), minio.RemoveObjectOptions{})
 }
 
 // bucketObject serves consecutive reads from one response. minio's own ReadAt sends a request for

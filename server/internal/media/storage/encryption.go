@@ -9,13 +9,34 @@ import (
 	"filippo.io/age"
 )
 
-// WriteEncrypted streams plaintext to backend through age. After an error, call DeleteObject.
+// recordingReader keeps the error that ended a stream early.
+type recordingReader struct {
+	source io.Reader
+	err    error
+}
+
+func (r *recordingReader) Read(buffer []byte) (int, error) {
+	byteCount, err := r.source.Read(buffer)
+	if err != nil && !errors.Is(err, io.EOF) {
+		r.err = err
+	}
+	return byteCount, err
+}
+
+// WriteEncrypted streams plaintext to backend through age. An error from plaintext is returned
+// unchanged. After any error, call DeleteObject.
 func WriteEncrypted(ctx context.Context, backend Backend, key string, recipient age.Recipient, plaintext io.Reader) error {
-	ciphertext, err := age.EncryptReader(plaintext, recipient)
+	source := &recordingReader{source: plaintext}
+	ciphertext, err := age.EncryptReader(source, recipient)
 	if err != nil {
 		return fmt.Errorf("encrypt object %s: %w", key, err)
 	}
-	if err := backend.PutObject(ctx, key, ciphertext); err != nil {
+	err = backend.PutObject(ctx, key, ciphertext)
+	// minio takes io.ErrUnexpectedEOF for the end of the stream and reports success.
+	if source.err != nil {
+		return source.err
+	}
+	if err != nil {
 		return fmt.Errorf("write object %s: %w", key, err)
 	}
 	return nil
