@@ -31,7 +31,7 @@ func (d directory) PutObject(_ context.Context, key string, content io.Reader) e
 }
 
 func (d directory) writeFile(key string, content io.Reader) error {
-	file, err := os.OpenFile(filepath.Join(d.path, key), os.O_WRONLY|os.O_CREATE, 0o600)
+	file, err := os.OpenFile(filepath.Join(d.path, key), os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
 	if err != nil {
 		return err
 	}

@@ -34,6 +34,8 @@ func Open(storageURL string) (Backend, error) {
 	switch {
 	case err != nil:
 		return nil, errors.New("MEDIA_STORAGE_URL must be file:///directory or s3://bucket; got an invalid URL")
+	case location.Fragment != "" || location.RawQuery != "":
+		return nil, errors.New("MEDIA_STORAGE_URL must be free of ? and #; write them as %3F and %23")
 	case location.Scheme == "file" && location.Host == "" && location.Path != "":
 		return openDirectory(location.Path)
 	case location.Scheme == "s3" && location.Host != "":

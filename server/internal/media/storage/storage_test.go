@@ -57,7 +57,7 @@ func openTestBucket(t *testing.T, handler http.Handler) Backend {
 
 func runOnEachBackend(t *testing.T, test func(t *testing.T, backend Backend)) {
 	t.Run("directory", func(t *testing.T) {
-		backend, err := Open("file://" + t.TempDir())
+		backend, err := Open((&url.URL{Scheme: "file", Path: t.TempDir()}).String())
 		require.NoError(t, err)
 		test(t, backend)
 	})
@@ -191,7 +191,7 @@ func TestBucketReportsExceededQuota(t *testing.T) {
 }
 
 func TestOpenRejectsInvalidURL(t *testing.T) {
-	for _, storageURL := range []string{"", "media", "file://relative/media", "s3://", "ftp://host/media", "%"} {
+	for _, storageURL := range []string{"", "media", "file://relative/media", "file:///media#1", "s3://", "ftp://host/media", "%"} {
 		_, err := Open(storageURL)
 
 		require.ErrorContains(t, err, "MEDIA_STORAGE_URL must be", storageURL)
