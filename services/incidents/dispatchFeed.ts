@@ -1,0 +1,5 @@
+import type { Incident } from '../api/schema';
+
+export interface DispatchFeed {
+  listIncidents(): Promise<Incident[]>;
+}
