@@ -7,11 +7,12 @@ import type { CoreContext, ServiceContext } from './context';
 import { Database } from './database/Database';
 import { DirectoryService } from './directory/DirectoryService';
 import { HeartRateService } from './heartRate/HeartRateService';
+import { ApiDispatchFeed } from './incidents/ApiDispatchFeed';
 import type { DispatchFeed } from './incidents/dispatchFeed';
-import { IncidentService } from './incidents/IncidentService';
 import { LicenseService } from './license/LicenseService';
 import { MediaService } from './media/MediaService';
 import { MessagingService } from './messaging/MessagingService';
+import { OwnPositionService } from './positions/OwnPositionService';
 import { PositionService } from './positions/PositionService';
 import { QueueService } from './queue/QueueService';
 import { SessionService } from './session/SessionService';
@@ -38,7 +39,8 @@ export interface Services extends ServiceContext {
   alerts: AlertService;
   heartRate: HeartRateService;
   positions: PositionService;
-  incidents: IncidentService;
+  ownPosition: OwnPositionService;
+  incidents: DispatchFeed;
   media: MediaService;
   /** Loads the stored session. A failure shows as the session's `storageError` state. */
   start(): Promise<void>;
@@ -64,8 +66,9 @@ export function createServices(platform: Platform, overrides: ServiceOverrides =
     watch,
     alerts: new AlertService(context, messaging, watch, overrides.pushGateway),
     heartRate: new HeartRateService(context, directory, watch),
-    positions: new PositionService(context, directory),
-    incidents: new IncidentService(context, directory, overrides.dispatchFeed),
+    positions: new PositionService(context),
+    ownPosition: new OwnPositionService(context),
+    incidents: overrides.dispatchFeed ?? new ApiDispatchFeed(context),
     media: new MediaService(context, directory, messaging, tracking),
     start: async () => {
       await context.session.whenReady();

@@ -1,11 +1,12 @@
 import type { LocationFix, TrackingState, Vehicle } from '@/services/api/schema';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/services/time/durations';
 
 export type Freshness = 'fresh' | 'stale' | 'expired';
 export type TrackingStatus = 'on' | 'stale' | 'off';
 
-const EXPIRY_AGE_MS = 24 * 60 * 60 * 1000;
+const EXPIRY_AGE_MS = DAY_MS;
 /** Trackers do not report their interval, and most report at least once a minute while moving. */
-const VEHICLE_STALE_AGE_MS = 5 * 60 * 1000;
+const VEHICLE_STALE_AGE_MS = 5 * MINUTE_MS;
 const APPROXIMATE_ACCURACY_M = 100;
 const LOW_BATTERY_PCT = 15;
 
@@ -24,7 +25,7 @@ export function getFixFreshness(
   intervalSec: number,
   nowMs: number,
 ): Freshness {
-  return getFreshness(getAgeMs(fix.recordedAt, nowMs), 2 * intervalSec * 1000);
+  return getFreshness(getAgeMs(fix.recordedAt, nowMs), 2 * intervalSec * SECOND_MS);
 }
 
 export function getVehicleFreshness(vehicle: Vehicle, nowMs: number): Freshness {

@@ -1,1 +1,3 @@
-export const incidentsMigrations: readonly string[] = [];
+export const incidentsMigrations: readonly string[] = [
+  'CREATE TABLE incidents (id TEXT PRIMARY KEY, closed_at_ms INTEGER, json TEXT NOT NULL);',
+];
