@@ -5,6 +5,7 @@ export { Banner } from './Banner';
 export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Card, RowGroup, RowGroupItem } from './Card';
+export { CenteredPage } from './CenteredPage';
 export { Chip } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { CountBadge } from './CountBadge';

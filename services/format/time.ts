@@ -1,10 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
+
 /** Unix milliseconds, or an RFC 3339 string from the API. */
 export type Instant = number | string;
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 const JUST_NOW_MS = 10 * SECOND_MS;
 const DAYS_PER_WEEK = 7;

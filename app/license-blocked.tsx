@@ -1,0 +1,1 @@
+export { LicenseBlockedScreen as default } from '@/components/license/LicenseBlockedScreen';

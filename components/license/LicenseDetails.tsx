@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, RowGroup, StatusTag } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import type { License } from '@/services/api/schema';
+import { formatDateTime } from '@/services/format';
+
+import { LICENSE_TYPE_LABELS } from './licenseText';
+
+interface LicenseDetailsProps {
+  agencyName: string;
+  license: License | null;
+  statusLabel: string;
+  isExpired: boolean;
+}
+
+export function LicenseDetails({
+  agencyName,
+  license,
+  statusLabel,
+  isExpired,
+}: LicenseDetailsProps): ReactElement {
+  return (
+    <RowGroup style={styles.group}>
+      <DetailRow label="Agency" value={agencyName} />
+      {license && <DetailRow label="License" value={LICENSE_TYPE_LABELS[license.type]} />}
+      <DetailRow
+        label="Status"
+        value={<StatusTag tone="danger" icon="close-circle" label={statusLabel} />}
+      />
+      {license && (
+        <DetailRow
+          label={isExpired ? 'Expired on' : 'Expires on'}
+          value={formatDateTime(license.expiresAt)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function DetailRow({ label, value }: { label: string; value: ReactNode }): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <AppText variant="secondary" style={styles.text}>
+        {label}
+      </AppText>
+      {typeof value === 'string' ? (
+        <AppText variant="label" color={colors.title} style={styles.text}>
+          {value}
+        </AppText>
+      ) : (
+        value
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { marginTop: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flexShrink: 1, fontSize: 14, lineHeight: 20 },
+});

@@ -1,0 +1,56 @@
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+
+import { ErrorBoundary } from '@/components/errors/ErrorBoundary';
+import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
+import { fonts } from '@/constants/theme';
+import { usePlatform } from '@/contexts/AppContext';
+import { useSessionState } from '@/hooks/session/useSession';
+
+const FONT_SOURCES = {
+  [fonts.regular]: Poppins_400Regular,
+  [fonts.medium]: Poppins_500Medium,
+  [fonts.semiBold]: Poppins_600SemiBold,
+  [fonts.bold]: Poppins_700Bold,
+  ...Ionicons.font,
+};
+
+interface AppRootProps {
+  routes: ComponentProps<typeof ExpoRoot>['context'];
+}
+
+/** Keeps the splash screen up until the session is known, so that no guard decides too early. */
+export function AppRoot({ routes }: AppRootProps): ReactElement | null {
+  const { crashReporter } = usePlatform();
+  const { status } = useSessionState();
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [hasRecovered, setHasRecovered] = useState(false);
+  const isReady = (areFontsLoaded || fontError !== null) && status !== 'starting';
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <>
+      <ErrorBoundary crashReporter={crashReporter} onRecover={() => setHasRecovered(true)}>
+        {status === 'storageError' ? (
+          <StorageErrorScreen />
+        ) : (
+          // Recovery starts at Messages: the link that launched the app may be what failed.
+          <ExpoRoot context={routes} location={hasRecovered ? '/' : undefined} />
+        )}
+      </ErrorBoundary>
+      <StatusBar style="light" />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { usePathname, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { usePlatform } from '@/contexts/AppContext';
+
+/** Opens the conversation of a tapped notification. Mount it only behind the session guard. */
+export function useNotificationNavigation(): void {
+  const { notifier } = usePlatform();
+  const router = useRouter();
+  const pathname = usePathname();
+
+  const openConversation = useEffectEvent((conversationId: string) => {
+    const path = `/conversation/${encodeURIComponent(conversationId)}`;
+    if (path !== pathname) router.push(path);
+  });
+  useEffect(() => notifier.onConversationOpen((id) => openConversation(id)), [notifier]);
+}
