@@ -15,7 +15,7 @@ CREATE TABLE integrations (
     revoked_at timestamptz,
     last_message_at timestamptz,
     -- Encrypted because a refusal can quote the message.
-    encrypted_last_error bytea,
+    last_error_ciphertext bytea,
     last_error_at timestamptz
 );
 CREATE UNIQUE INDEX integrations_agency_name_key ON integrations (agency_id, lower(name));
@@ -31,7 +31,7 @@ CREATE TABLE incidents (
     priority text NOT NULL CHECK (priority IN ('critical', 'high', 'medium', 'low', 'unknown')),
     is_exercise boolean NOT NULL,
     -- JSON with the type, title, address, coordinates, area and notes.
-    encrypted_details bytea NOT NULL,
+    details_ciphertext bytea NOT NULL,
     expires_at timestamptz,
     reported_at timestamptz NOT NULL,
     -- By the sender's clock; it orders the sender's messages.
@@ -114,8 +114,8 @@ CREATE TABLE vehicles (
     heading double precision,
     accuracy_m double precision,
     recorded_at timestamptz NOT NULL,
-    -- By the database's clock; each instance broadcasts the rows that changed since its last read.
-    changed_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+    -- The transaction that last changed the row, as in latest_positions.
+    changed_xid xid8 NOT NULL DEFAULT pg_current_xact_id(),
     UNIQUE (integration_id, external_id)
 );
 CREATE INDEX vehicles_agency_index ON vehicles (agency_id);
@@ -136,7 +136,7 @@ CREATE TABLE webhook_endpoints (
     agency_id uuid NOT NULL REFERENCES agencies,
     name text NOT NULL,
     -- JSON with the signing secret and the URL, which can hold a token.
-    encrypted_target bytea NOT NULL,
+    target_ciphertext bytea NOT NULL,
     event_types text[] NOT NULL,
     -- The private networks that the endpoint may resolve to.
     allowed_networks cidr[] NOT NULL,
@@ -151,7 +151,7 @@ CREATE TABLE webhook_deliveries (
     sequence bigint GENERATED ALWAYS AS IDENTITY,
     endpoint_id uuid NOT NULL REFERENCES webhook_endpoints ON DELETE CASCADE,
     event_type text NOT NULL,
-    encrypted_body bytea NOT NULL,
+    body_ciphertext bytea NOT NULL,
     state text NOT NULL CHECK (state IN ('pending', 'delivered', 'failed')),
     attempt_count integer NOT NULL DEFAULT 0,
     -- An attempt in progress moves this into the future, as a lease.
