@@ -1,6 +1,6 @@
 -- name: ListAckTargets :many
 SELECT messages.id, messages.conversation_id, messages.sender_id, messages.sender_kind, messages.ack_required,
-    messages.recipient_ids, messages.received_at, conversations.incident_id,
+    messages.recipient_ids, conversations.incident_id,
     ARRAY(SELECT user_id FROM conversation_members WHERE conversation_id = conversations.id)::uuid[] AS member_ids
 FROM messages JOIN conversations ON conversations.id = messages.conversation_id
 WHERE messages.agency_id = @agency_id AND messages.id = ANY (@ids::uuid[]);
