@@ -1,3 +1,4 @@
+import { createListeners } from '@/platform/listeners';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { TaskRunner } from './TaskRunner';
@@ -6,7 +7,7 @@ export type Listener<Value> = (value: Value) => void | Promise<void>;
 
 /** A set of listeners. One that throws or rejects is reported and does not affect the others. */
 export class Listeners<Value = void> {
-  private readonly listeners = new Set<Listener<Value>>();
+  private readonly listeners = createListeners<Value>();
 
   constructor(
     private readonly tasks: TaskRunner,
@@ -14,15 +15,12 @@ export class Listeners<Value = void> {
   ) {}
 
   add(listener: Listener<Value>): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.listeners.add(
+      (value) => void this.tasks.run(this.operation, () => listener(value)),
+    );
   }
 
   emit(value: Value): void {
-    for (const listener of [...this.listeners]) {
-      void this.tasks.run(this.operation, () => listener(value));
-    }
+    this.listeners.emit(value);
   }
 }
