@@ -96,7 +96,7 @@ func buildServices(settings config.Config, dependencies core.Dependencies) (http
 	s.Integrations = integration.NewService(dependencies)
 	s.Webhooks = webhook.NewService(dependencies)
 	s.Fleet = fleet.NewService(dependencies, s.Integrations)
-	s.Incidents = incident.NewService(dependencies, s.Messaging, s.Integrations, s.Webhooks)
+	s.Incidents = incident.NewService(dependencies, s.Messaging, s.Webhooks)
 	s.HeartRate = heartrate.NewService(dependencies, s.Webhooks)
 	s.Auth = auth.NewService(dependencies, settings.JWTSecret, s.HeartRate.HandleSessionEnd)
 	s.Directory = directory.NewService(dependencies, s.Auth, s.Messaging, s.Incidents.HandleUsersChanged)

@@ -2,11 +2,6 @@
 package fleet
 
 import (
-	"context"
-
-	"github.com/google/uuid"
-
-	"readback/api"
 	"readback/internal/core"
 	"readback/internal/integration"
 )
@@ -17,12 +12,7 @@ type Service struct {
 	integrations *integration.Service
 }
 
-// NewService returns the service and registers its event loaders and jobs.
+// NewService returns the service.
 func NewService(dependencies core.Dependencies, integrations *integration.Service) *Service {
 	return &Service{Dependencies: dependencies, integrations: integrations}
-}
-
-// NewVehiclePoller returns a poller of the agency's changed vehicles.
-func (s *Service) NewVehiclePoller(agencyID uuid.UUID) core.Poller[api.Vehicle] {
-	return func(context.Context) ([]api.Vehicle, error) { return nil, nil }
 }

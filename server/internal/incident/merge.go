@@ -7,6 +7,8 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
+
 	"readback/api"
 	"readback/internal/incident/dispatch"
 )
@@ -18,6 +20,7 @@ const maxSenderClockLead = 24 * time.Hour
 // record is an incident with the state that the API does not show.
 type record struct {
 	api.Incident
+	integrationID uuid.UUID
 	// isTombstone marks an incident that ended before any message described it.
 	isTombstone bool
 	// responderSetUnits holds the indexes of the units whose status a responder set.
@@ -31,6 +34,8 @@ type change struct {
 	// dispatchedUnits are the names of the units to alert.
 	dispatchedUnits []string
 	addedNotes      []string
+	// isTimeout is set when the server, not dispatch, ends the incident.
+	isTimeout bool
 }
 
 // newRecord returns the state that an incident has before its first update. Version 0 marks it unsaved.

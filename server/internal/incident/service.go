@@ -1,48 +1,41 @@
-// Package incident stores the incidents that dispatch systems report.
+// Package incident stores the incidents that dispatch systems report, alerts the assigned units in
+// each incident's channel, and reports their responses back.
+//
+// Every change runs under the agency's event log lock, so an incident has one writer at a time.
 package incident
 
 import (
-	"context"
+	"time"
 
 	"github.com/google/uuid"
 
 	"readback/api"
 	"readback/internal/core"
-	"readback/internal/database/store"
 	"readback/internal/encryption"
 	"readback/internal/eventlog"
-	"readback/internal/integration"
 	"readback/internal/messaging"
 	"readback/internal/webhook"
 )
 
+// ExpiryScanName is the name of the scan that closes expired and inactive incidents.
+const ExpiryScanName = "incident_expiry"
+
+const expiryScanInterval = 2 * time.Second
+
 // EncryptedColumns lists the columns that key rotation re-encrypts.
-var EncryptedColumns []encryption.Column
+var EncryptedColumns = []encryption.Column{{Table: "incidents", Name: "details_ciphertext"}}
 
 // Service is the entry point of the package.
 type Service struct {
 	core.Dependencies
-	messages     *messaging.Service
-	integrations *integration.Service
-	webhooks     *webhook.Service
+	messages *messaging.Service
+	webhooks *webhook.Service
 }
 
-// NewService returns the service and registers its event loaders and jobs.
-func NewService(dependencies core.Dependencies, messages *messaging.Service, integrations *integration.Service, webhooks *webhook.Service) *Service {
-	return &Service{Dependencies: dependencies, messages: messages, integrations: integrations, webhooks: webhooks}
-}
-
-// ListSnapshotIncidents returns the active incidents and those that ended in the last 24 hours.
-func (s *Service) ListSnapshotIncidents(ctx context.Context, queries *store.Queries, caller core.Caller) ([]api.Incident, error) {
-	return []api.Incident{}, nil
-}
-
-// HandleDispatchAck runs in the transaction that stores an acknowledgement of a dispatch message.
-func (s *Service) HandleDispatchAck(ctx context.Context, tx *eventlog.Tx, ack messaging.IntegrationAck) error {
-	return nil
-}
-
-// HandleUsersChanged runs in the transaction that creates or changes users.
-func (s *Service) HandleUsersChanged(ctx context.Context, tx *eventlog.Tx, userIDs []uuid.UUID) error {
-	return nil
+// NewService returns the service and registers its event loader and scan.
+func NewService(dependencies core.Dependencies, messages *messaging.Service, webhooks *webhook.Service) *Service {
+	s := &Service{Dependencies: dependencies, messages: messages, webhooks: webhooks}
+	s.Events.RegisterLoader(eventlog.NewLoader(s.listByID, func(incident api.Incident) uuid.UUID { return incident.ID }), eventlog.IncidentUpdated)
+	s.Jobs.RegisterScan(ExpiryScanName, expiryScanInterval, s.closeOverdueIncidents)
+	return s
 }

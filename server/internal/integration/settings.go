@@ -1,6 +1,7 @@
 package integration
 
 import (
+	"fmt"
 	"maps"
 	"slices"
 	"strings"
@@ -99,10 +100,10 @@ func ParsePriorityTable(text string) (PriorityTable, error) {
 		code = strings.ToUpper(strings.TrimSpace(code))
 		priority := api.IncidentPriority(strings.ToLower(strings.TrimSpace(name)))
 		if code == "" || !priority.Valid() {
-			return nil, problem.Invalid("priorities", "must be CODE=PRIORITY pairs, with PRIORITY one of critical, high, medium, low, unknown; got %q", pair)
+			return nil, fmt.Errorf("must be CODE=PRIORITY pairs, with PRIORITY one of critical, high, medium, low, unknown; got %q", pair)
 		}
 		if _, isRepeated := table[code]; isRepeated {
-			return nil, problem.Invalid("priorities", "lists the code %q twice", code)
+			return nil, fmt.Errorf("lists the code %q twice", code)
 		}
 		table[code] = priority
 	}

@@ -31,8 +31,8 @@ SELECT * FROM incidents
 WHERE agency_id = $1 AND NOT is_tombstone AND (status = 'active' OR closed_at > sqlc.arg(closed_after)::timestamptz)
 ORDER BY reported_at DESC, id DESC;
 
--- name: ListActiveIncidentsWithChannel :many
-SELECT * FROM incidents WHERE agency_id = $1 AND status = 'active' AND conversation_id IS NOT NULL;
+-- name: ListActiveIncidentChannels :many
+SELECT id, conversation_id FROM incidents WHERE agency_id = $1 AND status = 'active' AND conversation_id IS NOT NULL;
 
 -- name: ListOverdueIncidents :many
 -- Returns the active incidents that are past their expiry or, without one, their auto-close time.
@@ -55,16 +55,19 @@ SELECT * FROM incident_units WHERE incident_id = ANY(sqlc.arg(incident_ids)::uui
 -- name: ListIncidentResponders :many
 SELECT unit_index, user_id FROM incident_responders WHERE agency_id = $1 AND incident_id = $2;
 
--- name: ListCommanderIDs :many
-SELECT id FROM users WHERE agency_id = $1 AND role = 'commander' AND is_active;
+-- name: ListIncidentChannelMemberIDs :many
+SELECT user_id FROM incident_responders WHERE incident_responders.agency_id = $1 AND incident_id = $2
+UNION
+SELECT id FROM users WHERE users.agency_id = $1 AND role = 'commander' AND is_active;
 
 -- name: InsertIncidentDispatch :exec
 INSERT INTO incident_dispatches (message_id, incident_id, unit_name) VALUES ($1, $2, $3);
 
 -- name: GetIncidentDispatch :one
-SELECT incident_dispatches.unit_name, incidents.id AS incident_id, incidents.integration_id, incidents.external_id
+SELECT incident_dispatches.unit_name, incidents.id AS incident_id, incidents.external_id, users.display_name
 FROM incident_dispatches
 JOIN incidents ON incidents.id = incident_dispatches.incident_id
+JOIN users ON users.id = sqlc.arg(user_id)
 WHERE incidents.agency_id = $1 AND message_id = $2;
 
 -- name: InsertIncidentAliases :exec
