@@ -80,7 +80,7 @@ func ListEntries(ctx context.Context, queries *store.Queries, agencyID uuid.UUID
 	}
 	entries := make([]Entry, len(rows))
 	for index, row := range rows {
-		entry := Entry{AgencyID: row.AgencyID, OccurredAt: row.OccurredAt.UTC(), Actor: Actor(row.Actor), Action: row.Action}
+		entry := Entry{AgencyID: row.AgencyID, OccurredAt: row.OccurredAt, Actor: Actor(row.Actor), Action: row.Action}
 		if row.TargetID != nil {
 			entry.TargetID = *row.TargetID
 		}

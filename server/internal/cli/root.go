@@ -25,10 +25,22 @@ func Run(ctx context.Context, arguments []string, stdout, stderr io.Writer) int 
 
 func newRootCommand() *cli.Command {
 	return &cli.Command{
-		Name:     "readback",
-		Usage:    "run the Readback server and administer its agencies",
-		Flags:    []cli.Flag{&cli.BoolFlag{Name: jsonFlagName, Usage: "print the result as JSON"}},
-		Commands: []*cli.Command{},
+		Name:        "readback",
+		Usage:       "run the Readback server and administer its agencies",
+		Description: "Every command reads DATABASE_URL. Exit codes: 0 success, 1 failure, 2 invalid command line.",
+		Flags:       []cli.Flag{&cli.BoolFlag{Name: jsonFlagName, Usage: "print the result as JSON"}},
+		Commands: []*cli.Command{
+			newMigrateCommand(),
+			newServeCommand(),
+			newAgencyCommand(),
+			newLicenseCommand(),
+			newUserCommand(),
+			newTeamCommand(),
+			newAuditCommand(),
+			newExportCommand(),
+			newKeysCommand(),
+			newEpochCommand(),
+		},
 	}
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"readback/api"
 	"readback/internal/database/store"
+	"readback/internal/problem"
 )
 
 // Account is a user with the e-mail address, which only administrators see.
@@ -68,4 +69,28 @@ func ListTeams(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, 
 		teams[index] = api.Team{ID: row.ID, Name: row.Name, MemberIds: row.MemberIds, ConversationID: row.ConversationID}
 	}
 	return teams, nil
+}
+
+// GetUser returns one of the agency's users.
+func GetUser(ctx context.Context, queries *store.Queries, agencyID, userID uuid.UUID) (api.User, error) {
+	users, err := ListUsers(ctx, queries, agencyID, []uuid.UUID{userID})
+	if err != nil {
+		return api.User{}, err
+	}
+	if len(users) == 0 {
+		return api.User{}, problem.NotFound("user", userID)
+	}
+	return users[0], nil
+}
+
+// GetAccount returns the agency's user with the given parsed address.
+func GetAccount(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, email string) (Account, error) {
+	accounts, err := listAccounts(ctx, queries, store.ListUserAccountsParams{AgencyID: agencyID, Emails: []string{email}})
+	if err != nil {
+		return Account{}, err
+	}
+	if len(accounts) == 0 {
+		return Account{}, problem.NotFound("user", email)
+	}
+	return accounts[0], nil
 }

@@ -19,8 +19,8 @@ const (
 	maxNameLength  = 100
 	maxEmailLength = 254
 
-	// TeamSeparators are the characters between team names in a roster cell.
-	TeamSeparators = "|;,"
+	// teamSeparators are the characters between team names in a roster cell.
+	teamSeparators = "|;,"
 )
 
 var agencyCodePattern = regexp.MustCompile(`^[A-Z0-9][A-Z0-9_-]{0,63}$`)
@@ -71,13 +71,29 @@ func ParseUnit(text string) (string, error) {
 	return parseLabel("unit", text)
 }
 
-// ParseTeamName normalizes a team name. It refuses TeamSeparators, so that a roster can name every team.
+// ParseTeamName normalizes a team name. It refuses teamSeparators, so that a roster can name every team.
 func ParseTeamName(text string) (string, error) {
 	name, err := parseLabel("team name", text)
-	if err == nil && (name == "" || strings.ContainsAny(name, TeamSeparators)) {
-		return "", fmt.Errorf("team name must not be empty or contain any of %q; got %q", TeamSeparators, text)
+	if err == nil && (name == "" || strings.ContainsAny(name, teamSeparators)) {
+		return "", fmt.Errorf("team name must not be empty or contain any of %q; got %q", teamSeparators, text)
 	}
 	return name, err
+}
+
+// ParseTeamNames splits a list of team names. Blank text gives an empty slice, never nil.
+func ParseTeamNames(text string) ([]string, error) {
+	names := []string{}
+	for part := range strings.FieldsFuncSeq(text, func(r rune) bool { return strings.ContainsRune(teamSeparators+"\n", r) }) {
+		if strings.TrimSpace(part) == "" {
+			continue
+		}
+		name, err := ParseTeamName(part)
+		if err != nil {
+			return nil, err
+		}
+		names = append(names, name)
+	}
+	return names, nil
 }
 
 // parseLabel returns text on one line in Unicode NFC, so that labels that look equal compare equal.

@@ -18,7 +18,7 @@ func IsInRange(lat, lon float64) bool {
 // CheckPosition returns the reason to reject a position, and whether there is one.
 func CheckPosition(lat, lon float64, recordedAt, now time.Time) (code api.RejectionCode, isRejected bool) {
 	switch {
-	case !IsInRange(lat, lon):
+	case !IsInRange(lat, lon), recordedAt.Unix() < 0:
 		return api.RejectionCodeOutOfRange, true
 	case lat == 0 && lon == 0:
 		// Receivers report (0, 0) before they have a fix.

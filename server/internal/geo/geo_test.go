@@ -28,6 +28,7 @@ func TestCheckPosition(t *testing.T) {
 		{"rejects zero coordinates", 0, 0, 0, api.RejectionCodeZeroCoordinates},
 		{"rejects a latitude over 90", 90.001, 0, 0, api.RejectionCodeOutOfRange},
 		{"rejects a longitude under -180", 0, -180.001, 0, api.RejectionCodeOutOfRange},
+		{"rejects a time before 1970", 47.6, -122.3, -60 * 365 * 24 * time.Hour, api.RejectionCodeOutOfRange},
 		{"rejects NaN", math.NaN(), 10, 0, api.RejectionCodeOutOfRange},
 		{"rejects infinity", 10, math.Inf(1), 0, api.RejectionCodeOutOfRange},
 	}

@@ -3,14 +3,13 @@ package license
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"readback/api"
+	"readback/internal/database"
 	"readback/internal/database/store"
 )
 
@@ -18,7 +17,7 @@ import (
 // expiry time has the status expired, whatever is stored.
 func Get(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, now time.Time) (*api.License, error) {
 	row, err := queries.GetLicense(ctx, agencyID)
-	if errors.Is(err, pgx.ErrNoRows) {
+	if database.IsNotFound(err) {
 		return nil, nil
 	}
 	if err != nil {
@@ -28,5 +27,5 @@ func Get(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, now ti
 	if !row.ExpiresAt.After(now) {
 		status = api.LicenseStatusExpired
 	}
-	return &api.License{AgencyID: agencyID, Type: api.LicenseType(row.Type), Status: status, ExpiresAt: row.ExpiresAt.UTC()}, nil
+	return &api.License{AgencyID: agencyID, Type: api.LicenseType(row.Type), Status: status, ExpiresAt: row.ExpiresAt}, nil
 }

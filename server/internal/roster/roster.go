@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"reflect"
-	"slices"
 	"strings"
 
 	"golang.org/x/text/encoding"
@@ -101,23 +100,9 @@ func setField(user *directory.UserInput, column column, cell string) (err error)
 	case unitColumn:
 		user.Unit, err = toPointer(directory.ParseUnit(cell))
 	case teamsColumn:
-		user.TeamNames, err = parseTeamNames(cell)
+		user.TeamNames, err = directory.ParseTeamNames(cell)
 	}
 	return err
-}
-
-// parseTeamNames returns an empty, non-nil slice for a blank cell, which removes the user from all teams.
-func parseTeamNames(cell string) ([]string, error) {
-	parts := strings.FieldsFunc(cell, func(r rune) bool { return strings.ContainsRune(directory.TeamSeparators+"\n", r) })
-	names := []string{}
-	for _, part := range slices.DeleteFunc(parts, isBlank) {
-		name, err := directory.ParseTeamName(part)
-		if err != nil {
-			return nil, err
-		}
-		names = append(names, name)
-	}
-	return names, nil
 }
 
 func toPointer[T any](value T, err error) (*T, error) {

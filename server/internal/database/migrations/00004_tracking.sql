@@ -18,6 +18,7 @@ CREATE TABLE location_fixes (
 -- no index, so that updates stay heap-only; both tables hold one row per user.
 CREATE TABLE latest_positions (
     user_id uuid PRIMARY KEY REFERENCES users,
+    agency_id uuid NOT NULL,
     recorded_at timestamptz NOT NULL,
     lat double precision NOT NULL,
     lon double precision NOT NULL,
@@ -26,10 +27,12 @@ CREATE TABLE latest_positions (
     battery_pct integer,
     changed_xid xid8 NOT NULL DEFAULT pg_current_xact_id()
 ) WITH (fillfactor = 70);
+CREATE INDEX latest_positions_agency_index ON latest_positions (agency_id);
 
 -- A user without a row has the default configuration of the tracking_states view.
 CREATE TABLE tracking_configs (
     user_id uuid PRIMARY KEY REFERENCES users,
+    agency_id uuid NOT NULL,
     enabled boolean NOT NULL,
     interval_sec integer NOT NULL CHECK (interval_sec IN (15, 30, 60, 300, 900)),
     locked_by_console boolean NOT NULL,
@@ -38,9 +41,10 @@ CREATE TABLE tracking_configs (
     version bigint NOT NULL,
     -- The version that the console's latest change produced.
     console_version bigint NOT NULL,
-    applied_version bigint NOT NULL DEFAULT 0,
+    applied_version bigint NOT NULL,
     changed_xid xid8 NOT NULL DEFAULT pg_current_xact_id()
 );
+CREATE INDEX tracking_configs_agency_index ON tracking_configs (agency_id);
 
 CREATE VIEW tracking_states AS
 SELECT

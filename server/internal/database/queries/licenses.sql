@@ -29,7 +29,7 @@ WITH claimed AS (
     ON CONFLICT DO NOTHING
     RETURNING user_id, expires_at, kind
 )
-SELECT claimed.kind, claimed.expires_at, users.email, agencies.id AS agency_id, agencies.name AS agency_name,
+SELECT claimed.kind, claimed.expires_at, users.email, agencies.name AS agency_name,
     licenses.type AS license_type
 FROM claimed
 JOIN users ON users.id = claimed.user_id

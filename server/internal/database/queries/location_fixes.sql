@@ -18,8 +18,8 @@ WITH batch AS (
     ON CONFLICT DO NOTHING
     RETURNING user_id, recorded_at, lat, lon, accuracy_m, heading, battery_pct
 )
-INSERT INTO latest_positions (user_id, recorded_at, lat, lon, accuracy_m, heading, battery_pct)
-SELECT * FROM inserted ORDER BY recorded_at DESC LIMIT 1
+INSERT INTO latest_positions (agency_id, user_id, recorded_at, lat, lon, accuracy_m, heading, battery_pct)
+SELECT sqlc.arg(agency_id), * FROM inserted ORDER BY recorded_at DESC LIMIT 1
 ON CONFLICT (user_id) DO UPDATE
 SET recorded_at = excluded.recorded_at, lat = excluded.lat, lon = excluded.lon, accuracy_m = excluded.accuracy_m,
     heading = excluded.heading, battery_pct = excluded.battery_pct, changed_xid = excluded.changed_xid
