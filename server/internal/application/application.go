@@ -26,6 +26,7 @@ import (
 	"readback/internal/mail"
 	"readback/internal/media"
 	"readback/internal/messaging"
+	"readback/internal/realtime"
 	"readback/internal/snapshot"
 	"readback/internal/tracking"
 	"readback/internal/webhook"
@@ -101,6 +102,10 @@ func buildServices(settings config.Config, dependencies core.Dependencies) (http
 	s.Auth = auth.NewService(dependencies, settings.JWTSecret, s.HeartRate.HandleSessionEnd)
 	s.Directory = directory.NewService(dependencies, s.Auth, s.Messaging, s.Incidents.HandleUsersChanged)
 	s.Messaging.SetHooks(messaging.Hooks{ListMediaByID: s.Media.ListMediaByID, OnIntegrationAck: s.Incidents.HandleDispatchAck})
+	s.Realtime = realtime.NewHub(dependencies, realtime.Options{
+		Auth: s.Auth, NewStatePoller: s.Tracking.NewStatePoller, NewVehiclePoller: s.Fleet.NewVehiclePoller,
+		SocketsPerUser: settings.Limits.SocketsPerUser,
+	})
 	s.Snapshots = &snapshot.Service{
 		Dependencies: dependencies, Messaging: s.Messaging, Tracking: s.Tracking, Incidents: s.Incidents, Media: s.Media, HeartRate: s.HeartRate,
 	}

@@ -65,6 +65,10 @@ func (a *Application) Run(ctx context.Context, options RunOptions) error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Jobs.Run(ctx, redisClient) })
+	group.Go(func() error {
+		a.Realtime.Run(ctx, redisClient)
+		return nil
+	})
 	group.Go(func() error { return a.serveHTTP(ctx, listener, handler) })
 	if a.Config.MetricsAddress != "" {
 		group.Go(func() error { return a.serveMetrics(ctx, promhttp.HandlerFor(metrics, promhttp.HandlerOpts{})) })

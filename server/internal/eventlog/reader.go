@@ -1,6 +1,7 @@
 package eventlog
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -71,8 +72,7 @@ type Broadcast struct {
 	JSON json.RawMessage
 	// IsForAgency means that every user receives the event, whatever UserIDs holds.
 	IsForAgency bool
-	// UserIDs can hold a user more than once.
-	UserIDs []uuid.UUID
+	UserIDs     []uuid.UUID
 }
 
 // ReadBroadcasts returns every event of the agency after the cursor, up to and including throughSequence.
@@ -117,16 +117,24 @@ func (l *Log) resolveAudiences(ctx context.Context, agencyID uuid.UUID, rows []s
 	for index, row := range rows {
 		var userIDs []uuid.UUID
 		if row.AudienceConversationID != nil {
-			// Clipping makes an append copy the member list, which the conversation's events share.
-			userIDs = slices.Clip(memberIDs[*row.AudienceConversationID])
+			userIDs = memberIDs[*row.AudienceConversationID]
 		}
 		if row.AudienceCommand {
-			userIDs = append(userIDs, commandIDs...)
+			userIDs = UniteUserIDs(userIDs, commandIDs)
 		}
-		userIDs = append(userIDs, row.AudienceUserIds...)
-		audiences[index] = userIDs
+		audiences[index] = UniteUserIDs(userIDs, row.AudienceUserIds)
 	}
 	return audiences, nil
+}
+
+// UniteUserIDs returns each id of both lists once, and changes neither. first must have no duplicates.
+func UniteUserIDs(first, second []uuid.UUID) []uuid.UUID {
+	if len(second) == 0 {
+		return first
+	}
+	united := slices.Concat(first, second)
+	slices.SortFunc(united, func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) })
+	return slices.Compact(united)
 }
 
 func (l *Log) listMemberIDs(ctx context.Context, agencyID uuid.UUID, rows []store.Event) (map[uuid.UUID][]uuid.UUID, error) {

@@ -32,3 +32,16 @@ func (r eventPageResponse) VisitListEventsResponse(writer http.ResponseWriter) e
 	writer.Header().Set("Content-Type", "application/json")
 	return json.NewEncoder(writer).Encode(r)
 }
+
+// OpenWebSocket implements api.StrictServerInterface.
+func (s *Server) OpenWebSocket(ctx context.Context, _ api.OpenWebSocketRequestObject) (api.OpenWebSocketResponseObject, error) {
+	return upgradeResponse(func(writer http.ResponseWriter) error {
+		return s.Realtime.Connect(writer, getHTTPRequest(ctx), getIdentity(ctx))
+	}), nil
+}
+
+type upgradeResponse func(writer http.ResponseWriter) error
+
+func (upgrade upgradeResponse) VisitOpenWebSocketResponse(writer http.ResponseWriter) error {
+	return upgrade(writer)
+}

@@ -23,6 +23,7 @@ import (
 	"readback/internal/media"
 	"readback/internal/messaging"
 	"readback/internal/problem"
+	"readback/internal/realtime"
 	"readback/internal/snapshot"
 	"readback/internal/tracking"
 	"readback/internal/webhook"
@@ -48,6 +49,7 @@ type Services struct {
 	Webhooks     *webhook.Service
 	Media        *media.Service
 	HeartRate    *heartrate.Service
+	Realtime     *realtime.Hub
 	Snapshots    *snapshot.Service
 }
 
