@@ -2,16 +2,20 @@
 package heartrate
 
 import (
-	"context"
+	"time"
 
 	"github.com/google/uuid"
 
 	"readback/api"
 	"readback/internal/core"
-	"readback/internal/database/store"
 	"readback/internal/eventlog"
 	"readback/internal/webhook"
 )
+
+// GapScanName names the periodic scan that raises noSignal alerts.
+const GapScanName = "heart_rate_gaps"
+
+const gapScanInterval = 5 * time.Second
 
 // Service is the entry point of the package.
 type Service struct {
@@ -21,20 +25,15 @@ type Service struct {
 
 // NewService returns the service and registers its event loaders and jobs.
 func NewService(dependencies core.Dependencies, webhooks *webhook.Service) *Service {
-	return &Service{Dependencies: dependencies, webhooks: webhooks}
-}
-
-// GetSnapshotSettings returns the caller's heart rate settings.
-func (s *Service) GetSnapshotSettings(ctx context.Context, queries *store.Queries, caller core.Caller) (api.HrSettings, error) {
-	return api.HrSettings{UserID: caller.UserID, HighBpm: 160, LowBpm: 45}, nil
-}
-
-// ListSnapshotAlerts returns the open alerts that the caller may see.
-func (s *Service) ListSnapshotAlerts(ctx context.Context, queries *store.Queries, caller core.Caller) ([]api.HrAlert, error) {
-	return []api.HrAlert{}, nil
-}
-
-// HandleSessionEnd runs in the transaction in which a user signs out or has every session ended.
-func (s *Service) HandleSessionEnd(ctx context.Context, tx *eventlog.Tx, userID uuid.UUID) error {
-	return nil
+	s := &Service{Dependencies: dependencies, webhooks: webhooks}
+	s.Events.RegisterLoader(
+		eventlog.NewLoader(listSettings, func(settings api.HrSettings) uuid.UUID { return settings.UserID }),
+		eventlog.HrSettingsUpdated,
+	)
+	s.Events.RegisterLoader(
+		eventlog.NewLoader(listAlertsByID, func(alert api.HrAlert) uuid.UUID { return alert.ID }),
+		eventlog.HrAlertRaised, eventlog.HrAlertAcknowledged,
+	)
+	s.Jobs.RegisterScan(GapScanName, gapScanInterval, s.raiseGapAlerts)
+	return s
 }
