@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gradient, Icon, Touchable, type IconName } from '@/components/ui';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
 import { usePlatform } from '@/contexts/AppContext';
+import { useMessagesBadge } from '@/hooks/messaging/useMessagesBadge';
 import { useTabBarOffset } from '@/hooks/useTabBarInset';
 
 import { TabButton } from './TabButton';
@@ -25,6 +26,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { haptics } = usePlatform();
   const router = useRouter();
   const bottom = useTabBarOffset();
+  const messagesBadge = useMessagesBadge();
   const isCompact = useWindowDimensions().width < sizes.compactWidth;
   const captureSize = (isCompact ? COMPACT_CAPTURE_SIZE : CAPTURE_SIZE) + 2 * HALO_WIDTH;
   const sideMargin = isCompact ? spacing.sm : spacing.lg;
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         icon={isActive ? activeIcon : icon}
         isActive={isActive}
         isCompact={isCompact}
-        badge={null}
+        badge={routeName === 'index' ? messagesBadge : null}
         onPress={selectTab}
       />
     );

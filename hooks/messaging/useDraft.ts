@@ -1,0 +1,48 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
+
+import { usePlatform, useServices } from '@/contexts/AppContext';
+import type { Draft } from '@/services/messaging/types';
+
+const SAVE_DELAY_MS = 400;
+
+export const EMPTY_DRAFT: Draft = { body: '', ackRequired: false };
+
+/** State that is stored after a pause in typing, on leaving and on going to the background. */
+export function useDraft(
+  conversationId: string,
+  initialDraft: Draft | null,
+): [Draft, Dispatch<SetStateAction<Draft>>] {
+  const { appState, clock } = usePlatform();
+  const { messaging, tasks } = useServices();
+  const [draft, setDraft] = useState(initialDraft ?? EMPTY_DRAFT);
+  const savedDraft = useRef(draft);
+
+  const saveDraft = useEffectEvent(() => {
+    if (draft === savedDraft.current) return;
+    savedDraft.current = draft;
+    void tasks.run('ui.saveDraft', () => messaging.saveDraft(conversationId, draft));
+  });
+
+  useEffect(() => {
+    // A sent message must not come back as a draft if the process ends during the delay.
+    if (draft.body === '') return saveDraft();
+    return clock.setTimer(() => saveDraft(), SAVE_DELAY_MS);
+  }, [clock, draft]);
+
+  useEffect(() => {
+    const unsubscribe = appState.onForegroundChange(() => saveDraft());
+    return () => {
+      unsubscribe();
+      saveDraft();
+    };
+  }, [appState]);
+
+  return [draft, setDraft];
+}
