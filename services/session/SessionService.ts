@@ -95,6 +95,9 @@ export class SessionService {
   /** Keeps the stored data if it belongs to the same user, and erases it otherwise. */
   beginSession({ token, user, agency, license }: Session, email: string): Promise<void> {
     return this.runTransition(async () => {
+      if (!this.isLoaded) {
+        throw new Error('beginSession needs a loaded session, or it could erase unsent items');
+      }
       if (this.account && this.account.user.id !== user.id) {
         await this.eraseData('none');
       }
@@ -104,7 +107,6 @@ export class SessionService {
       const account = { user, agency, license, email, isLicenseRefused: false };
       await this.storage.save(account, token);
       this.account = account;
-      this.isLoaded = true;
       this.context.api.setToken(token);
     });
   }
@@ -209,12 +211,14 @@ export class SessionService {
 
   private async eraseData(reason: 'none' | 'revoked'): Promise<void> {
     const { api, tasks } = this.context;
-    const token = api.hasToken() ? api.getToken() : null;
     api.endSession();
     this.publishState({ status: 'signedOut', reason, previousAccount: null });
-    if (token !== null) {
-      await tasks.run('session.storeRevocation', () => this.revocations.addToken(token));
-    }
+    await tasks.run('session.storeRevocation', async () => {
+      const token = await this.storage.credentials.getToken();
+      if (token !== null) {
+        await this.revocations.addToken(token);
+      }
+    });
     await this.storage.erase();
     this.account = null;
     this.isLoaded = true;

@@ -142,6 +142,9 @@ export class SyncService {
   /** REST comes first, because a refused WebSocket handshake does not reveal its status. */
   private async connect(): Promise<void> {
     this.disconnect();
+    if (this.store.getState().status === 'online') {
+      this.setStatus('connecting');
+    }
     this.attempt = new AbortController();
     const { signal } = this.attempt;
     let retryAfterMs = 0;
