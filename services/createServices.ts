@@ -2,10 +2,13 @@ import type { Platform } from '@/platform';
 
 import { AlertService } from './alerts/AlertService';
 import type { PushGateway } from './alerts/pushGateway';
+import { SocketPushGateway } from './alerts/SocketPushGateway';
 import { ApiClient } from './api/ApiClient';
 import type { CoreContext, ServiceContext } from './context';
 import { Database } from './database/Database';
+import { DeviceStatusService } from './device/DeviceStatusService';
 import { DirectoryService } from './directory/DirectoryService';
+import { notifyOfTeamAlerts } from './heartRate/commandAlerts';
 import { HeartRateService } from './heartRate/HeartRateService';
 import { ApiDispatchFeed } from './incidents/ApiDispatchFeed';
 import type { DispatchFeed } from './incidents/dispatchFeed';
@@ -20,6 +23,7 @@ import { SignInService } from './session/SignInService';
 import { TaskRunner } from './support/TaskRunner';
 import { SyncService } from './sync/SyncService';
 import { ServerClock } from './time/ServerClock';
+import { LowBatteryAdvisor } from './tracking/LowBatteryAdvisor';
 import { TrackingService } from './tracking/TrackingService';
 import { WatchService } from './watch/WatchService';
 
@@ -34,7 +38,9 @@ export interface Services extends ServiceContext {
   license: LicenseService;
   directory: DirectoryService;
   messaging: MessagingService;
+  device: DeviceStatusService;
   tracking: TrackingService;
+  lowBattery: LowBatteryAdvisor;
   watch: WatchService;
   alerts: AlertService;
   heartRate: HeartRateService;
@@ -54,18 +60,23 @@ export function createServices(platform: Platform, overrides: ServiceOverrides =
   const license = new LicenseService(context);
   const directory = new DirectoryService(context);
   const messaging = new MessagingService(context, directory);
-  const tracking = new TrackingService(context);
+  const device = new DeviceStatusService(context);
+  const tracking = new TrackingService(context, device);
   const watch = new WatchService(context, messaging);
+  const pushGateway = overrides.pushGateway ?? new SocketPushGateway(context, messaging);
+  notifyOfTeamAlerts(context, directory, watch);
   return {
     ...context,
     signIn: new SignInService(context),
     license,
     directory,
     messaging,
+    device,
     tracking,
+    lowBattery: new LowBatteryAdvisor(context, device, tracking),
     watch,
-    alerts: new AlertService(context, messaging, watch, overrides.pushGateway),
-    heartRate: new HeartRateService(context, directory, watch),
+    alerts: new AlertService(context, messaging, watch, pushGateway),
+    heartRate: new HeartRateService(context, watch),
     positions: new PositionService(context),
     ownPosition: new OwnPositionService(context),
     incidents: overrides.dispatchFeed ?? new ApiDispatchFeed(context),

@@ -1,7 +1,7 @@
+import type { DatabaseDriver, SqlConnection, SqlValue } from '@/platform/database';
 import type { Database } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-import type { DatabaseDriver, SqlConnection, SqlValue } from '@/platform/database';
 
 /** Real SQLite in memory. The content survives `close`, as a file does. */
 export interface FakeDatabaseDriver extends DatabaseDriver {
@@ -9,14 +9,17 @@ export interface FakeDatabaseDriver extends DatabaseDriver {
   exportDatabase(): Uint8Array | null;
 }
 
-export function createFakeDatabaseDriver(): FakeDatabaseDriver {
+/** `initialBytes` is an earlier export, which the first open accepts with any key. */
+export function createFakeDatabaseDriver(initialBytes?: Uint8Array | null): FakeDatabaseDriver {
+  let unopenedBytes = initialBytes;
   let file: { database: Database; keyHex: string } | null = null;
   let closeConnection = (): void => {};
 
   return {
     async openDatabase(keyHex) {
       const sqlJs = await initSqlJs();
-      file ??= { database: new sqlJs.Database(), keyHex };
+      file ??= { database: new sqlJs.Database(unopenedBytes), keyHex };
+      unopenedBytes = null;
       if (file.keyHex !== keyHex) throw new Error('file is not a database');
       // A second open is a new process: the first one's uncommitted transaction is lost.
       closeConnection();
@@ -28,6 +31,7 @@ export function createFakeDatabaseDriver(): FakeDatabaseDriver {
       closeConnection();
       file?.database.close();
       file = null;
+      unopenedBytes = null;
     },
     exportDatabase: () => file?.database.export() ?? null,
   };

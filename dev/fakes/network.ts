@@ -1,7 +1,7 @@
-import { AxiosError } from 'axios';
 
 import { createListeners } from '@/platform/listeners';
 import type { Network } from '@/platform/network';
+import { AxiosError } from 'axios';
 
 /** The way to a server: the in-memory one, or a real one over HTTP and WebSocket. */
 export type Transport = Pick<Network, 'serverUrl' | 'httpAdapter' | 'openSocket'>;

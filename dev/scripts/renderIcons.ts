@@ -1,9 +1,9 @@
 // Renders assets/images from assets/logo.svg. Run: npx tsx dev/scripts/renderIcons.ts
+import { gradients } from '@/constants/theme';
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { gradients } from '@/constants/theme';
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../../assets');
 const GRADIENT = `linear-gradient(135deg, ${gradients.capture.join(', ')})`;

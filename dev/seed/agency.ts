@@ -1,6 +1,6 @@
+import type { LicenseStatus, LicenseType } from '@/services/api/schema';
 import path from 'node:path';
 
-import type { LicenseStatus, LicenseType } from '@/services/api/schema';
 
 import type { DevServer } from '../server/startDevServer';
 
@@ -46,13 +46,29 @@ export const HARBOR_AGENCY: SeedAgency = {
 /** One agency for each license state. All have the same roster. */
 export const SEED_AGENCIES: SeedAgency[] = [
   HARBOR_AGENCY,
-  { code: 'PILOT', name: 'Cedar Point Rescue', license: { type: 'pilot', status: 'active', daysLeft: 9 } },
-  { code: 'EXPIRED', name: 'Mill Creek Fire', license: { type: 'pilot', status: 'active', daysLeft: -1 } },
-  { code: 'SUSPENDED', name: 'Alder Valley EMS', license: { type: 'annual', status: 'suspended', daysLeft: 120 } },
+  {
+    code: 'PILOT',
+    name: 'Cedar Point Rescue',
+    license: { type: 'pilot', status: 'active', daysLeft: 9 },
+  },
+  {
+    code: 'EXPIRED',
+    name: 'Mill Creek Fire',
+    license: { type: 'pilot', status: 'active', daysLeft: -1 },
+  },
+  {
+    code: 'SUSPENDED',
+    name: 'Alder Valley EMS',
+    license: { type: 'annual', status: 'suspended', daysLeft: 120 },
+  },
   { code: 'UNLICENSED', name: 'North Ridge Fire', license: null },
 ];
 
-export async function setLicense(server: DevServer, agencyCode: string, license: SeedLicense): Promise<void> {
+export async function setLicense(
+  server: DevServer,
+  agencyCode: string,
+  license: SeedLicense,
+): Promise<void> {
   const expiresAt = new Date(Date.now() + license.daysLeft * DAY_MS).toISOString();
   await server.runCli(
     `license set --agency ${agencyCode} --type ${license.type} --status ${license.status} --expires-at ${expiresAt}`,
@@ -76,4 +92,15 @@ export async function createIntegration(
     name,
   );
   return (JSON.parse(output) as { key: string }).key;
+}
+
+/** Creates each agency that is missing, so that a restart keeps what the developer has changed. */
+export async function seedAgencies(server: DevServer): Promise<void> {
+  const existingAgencies = JSON.parse(await server.runCli('agency list --json')) as {
+    code: string;
+  }[];
+  for (const agency of SEED_AGENCIES) {
+    if (!existingAgencies.some(({ code }) => code === agency.code))
+      await createAgency(server, agency);
+  }
 }

@@ -11,9 +11,9 @@ import type {
   User,
 } from '@/services/api/schema';
 
-import { EMAILS, HARBOR_AGENCY, type Person } from '../seed/agency';
 import type { DevServer } from './startDevServer';
 import { waitUntil } from './waitUntil';
+import { EMAILS, HARBOR_AGENCY, type Person } from '../seed/agency';
 
 type HttpMethod = 'GET' | 'POST' | 'PUT';
 
@@ -60,12 +60,19 @@ export class ApiUser {
     readonly user: User,
   ) {}
 
-  static async signIn(server: DevServer, person: Person, agencyCode = HARBOR_AGENCY.code): Promise<ApiUser> {
+  static async signIn(
+    server: DevServer,
+    person: Person,
+    agencyCode = HARBOR_AGENCY.code,
+  ): Promise<ApiUser> {
     const account = { agencyCode, email: EMAILS[person] };
     const code = await captureCode(server, account.email, () =>
       callApi(server, null, 'POST', '/auth/code', account),
     );
-    const session = await callApi<Session>(server, null, 'POST', '/auth/verify', { ...account, code });
+    const session = await callApi<Session>(server, null, 'POST', '/auth/verify', {
+      ...account,
+      code,
+    });
     return new ApiUser(server, session.token, session.user);
   }
 
@@ -86,11 +93,18 @@ export class ApiUser {
 
   /** The newest page, oldest first. */
   async listMessages(conversationId: string): Promise<Message[]> {
-    const { items } = await this.call<MessageList>('GET', `/conversations/${conversationId}/messages`);
+    const { items } = await this.call<MessageList>(
+      'GET',
+      `/conversations/${conversationId}/messages`,
+    );
     return items.reverse();
   }
 
-  sendMessage(conversationId: string, body: string, fields: Partial<MessageRequest> = {}): Promise<Message> {
+  sendMessage(
+    conversationId: string,
+    body: string,
+    fields: Partial<MessageRequest> = {},
+  ): Promise<Message> {
     return this.call('POST', '/messages', {
       id: crypto.randomUUID(),
       conversationId,
@@ -101,12 +115,20 @@ export class ApiUser {
     });
   }
 
-  acknowledgeMessage(messageId: string, source: Acknowledgement['source'] = 'phone'): Promise<Acknowledgement> {
+  acknowledgeMessage(
+    messageId: string,
+    source: Acknowledgement['source'] = 'phone',
+  ): Promise<Acknowledgement> {
     return this.call('POST', '/acks', { messageId, source, ackedAt: new Date().toISOString() });
   }
 
   sendFix(fix: Pick<Fix, 'lat' | 'lon'> & Partial<Fix>): Promise<FixBatchResult> {
-    const defaults = { accuracyM: 8, heading: null, batteryPct: 80, recordedAt: new Date().toISOString() };
+    const defaults = {
+      accuracyM: 8,
+      heading: null,
+      batteryPct: 80,
+      recordedAt: new Date().toISOString(),
+    };
     return this.call('POST', '/fixes/batch', { fixes: [{ ...defaults, ...fix }] });
   }
 }

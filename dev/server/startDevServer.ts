@@ -63,7 +63,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     exited.then(() => null),
   ]);
   if (readyLine === null) {
-    throw new DevServerStartError(`dev server exited with status ${child.exitCode} during start-up`);
+    throw new DevServerStartError(
+      `dev server exited with status ${child.exitCode} during start-up`,
+    );
   }
   const { url, controlUrl } = JSON.parse(readyLine) as { url: string; controlUrl: string };
 

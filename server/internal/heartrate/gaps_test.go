@@ -95,7 +95,7 @@ func TestServerWaitsForPhonesToResumeAfterARenewal(t *testing.T) {
 	f.agency.SetLicense(api.LicenseStatusSuspended, f.server.Clock.Now().AddDate(1, 0, 0))
 	f.server.Clock.Advance(time.Hour)
 
-	f.agency.SetLicense(api.LicenseStatusActive, f.server.Clock.Now().AddDate(1, 0, 0))
+	f.server.Exec("UPDATE licenses SET status = 'active', updated_at = $1", f.server.Clock.Now())
 
 	assert.Equal(t, 0, f.countAlertsAfter(2*time.Minute))
 }
