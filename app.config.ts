@@ -48,7 +48,7 @@ const config: ExpoConfig = {
   plugins: [
     // First in this list, so that its changes are applied after those of the libraries.
     './plugins/index.ts',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

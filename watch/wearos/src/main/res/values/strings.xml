@@ -23,6 +23,8 @@
   <string name="heart_rate_start_prompt">Tap to start monitoring.</string>
   <string name="heart_rate_permission">Readback needs the sensor to alert command when your heart rate is unsafe.</string>
   <string name="heart_rate_allow">Allow sensor</string>
+  <string name="heart_rate_background_permission">Allow the sensor all the time, or monitoring can stop when the screen turns off.</string>
+  <string name="heart_rate_background_allow">Allow all the time</string>
   <string name="heart_rate_high">High heart rate</string>
   <string name="heart_rate_low">Low heart rate</string>
   <string name="heart_rate_alert_body">Check in with command.</string>
