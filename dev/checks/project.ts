@@ -22,8 +22,8 @@ export function runCommand(
   directory: string,
   settings: Record<string, string> = {},
 ): SpawnSyncReturns<string> {
-  const { PATH, HOME } = process.env;
-  const env = { PATH, HOME, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
+  const userSettings = { PATH: process.env.PATH, HOME: process.env.HOME };
+  const env = { ...userSettings, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
   const result = spawnSync(command, commandArguments, {
     cwd: directory,
     env: env as unknown as NodeJS.ProcessEnv,

@@ -2,6 +2,12 @@ import * as Sentry from '@sentry/react-native';
 
 import { createCrashReporter } from './crashReporter';
 
+// The SDK starts an interval when it is imported, which would keep Jest from exiting.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual('@sentry/react-native');
+});
+
 const DSN = 'https://key@sentry.example.org/1';
 const PRIVATE_VALUES = ['Evacuate', 'Harbor Road', '47.6062', 'secret-token', 'dana@example.org'];
 const PRIVATE_TEXT = PRIVATE_VALUES.join(' ');
@@ -20,6 +26,7 @@ beforeAll(() => {
 });
 beforeEach(() => fetchMock.mockReset().mockResolvedValue(new Response()));
 afterEach(() => Sentry.close());
+afterAll(() => jest.useRealTimers());
 
 it('does not start Sentry without a DSN', () => {
   createCrashReporter(undefined).reportError(new Error('failure'), 'sync.applyEvents');
