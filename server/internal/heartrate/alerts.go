@@ -26,8 +26,8 @@ const (
 // alertWebhook is the data of an hr_alert.raised webhook.
 type alertWebhook struct {
 	api.HrAlert
-	DisplayName string `json:"displayName"`
-	Unit        string `json:"unit"`
+	UserName string `json:"userName"`
+	Unit     string `json:"unit"`
 }
 
 // RaiseAlert stores an alert from the wearer's phone. It is accepted whatever the settings say,
@@ -108,7 +108,7 @@ func (s *Service) announceAlert(ctx context.Context, tx *eventlog.Tx, row store.
 	if err != nil {
 		return err
 	}
-	data := alertWebhook{HrAlert: toAlert(row), DisplayName: users[0].DisplayName, Unit: users[0].Unit}
+	data := alertWebhook{HrAlert: toAlert(row), UserName: users[0].DisplayName, Unit: users[0].Unit}
 	return s.webhooks.Enqueue(ctx, tx, webhook.HrAlertRaised, data)
 }
 
