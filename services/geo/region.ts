@@ -83,3 +83,18 @@ export function getCircleBounds(center: MapCoordinate, radiusM: number): MapCoor
     { lat: center.lat + latDelta, lon: center.lon + lonDelta },
   ];
 }
+
+/** True when `coordinate` is behind the frame's `coveredBottom`, or within its padding of it. */
+export function isCoveredAtBottom(
+  coordinate: MapCoordinate,
+  region: MapRegion,
+  frame: MapFrame,
+): boolean {
+  const { height, padding, coveredBottom = 0 } = frame;
+  const pointsFromTop = (0.5 + (region.lat - coordinate.lat) / region.latSpan) * height;
+  return pointsFromTop > height - coveredBottom - padding;
+}
+
+export function getRegionWidthM(region: MapRegion): number {
+  return region.lonSpan * METERS_PER_DEGREE * Math.cos(region.lat * RADIANS_PER_DEGREE);
+}

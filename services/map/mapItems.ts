@@ -1,5 +1,5 @@
 import type { MapCoordinate } from '@/platform/map';
-import type { Incident, MediaItem, Vehicle } from '@/services/api/schema';
+import type { Incident, LocationFix, MediaItem, Vehicle } from '@/services/api/schema';
 import { compareUrgency } from '@/services/incidents/grouping';
 import { getIncidentBounds, getIncidentCoordinate } from '@/services/incidents/location';
 import { getVehicleFreshness } from '@/services/positions/freshness';
@@ -9,15 +9,20 @@ import { getCircleBounds } from '@/services/geo/region';
 export const MAP_LAYERS = ['member', 'vehicle', 'incident', 'media'] as const;
 export type MapLayer = (typeof MAP_LAYERS)[number];
 
-export type MediaPin = Pick<MediaItem, 'id' | 'type' | 'caption' | 'lat' | 'lon' | 'capturedAt'>;
+type MediaPin = Pick<
+  MediaItem,
+  'id' | 'type' | 'caption' | 'lat' | 'lon' | 'capturedAt' | 'authorName'
+>;
 
 interface BaseItem extends MapCoordinate {
+  id: string;
+  /** Unique across layers. */
   key: string;
 }
 
 export type MapItem = BaseItem &
   (
-    | { kind: 'member'; member: Member; accuracyM: number; recordedAt: string }
+    | { kind: 'member'; member: Member; fix: LocationFix }
     | { kind: 'vehicle'; vehicle: Vehicle; isStale: boolean }
     | { kind: 'incident'; incident: Incident }
     | { kind: 'media'; media: MediaPin }
@@ -34,17 +39,18 @@ export function getItemKey(kind: MapLayer, id: string): string {
   return `${kind}:${id}`;
 }
 
-export function createMemberItem(member: Member): MapItem | null {
-  if (!member.position) return null;
-  const { lat, lon, accuracyM, recordedAt } = member.position;
+function createMemberItem(member: Member): MapItem | null {
+  const fix = member.position;
+  if (!fix) return null;
+  const { id } = member.user;
   return {
     kind: 'member',
-    key: getItemKey('member', member.user.id),
-    lat,
-    lon,
+    id,
+    key: getItemKey('member', id),
+    lat: fix.lat,
+    lon: fix.lon,
     member,
-    accuracyM,
-    recordedAt,
+    fix,
   };
 }
 
@@ -54,6 +60,7 @@ export function createVehicleItem(vehicle: Vehicle, nowMs: number): MapItem | nu
   const { id, lat, lon } = vehicle;
   return {
     kind: 'vehicle',
+    id,
     key: getItemKey('vehicle', id),
     lat,
     lon,
@@ -67,6 +74,7 @@ export function createIncidentItem(incident: Incident): MapItem | null {
   return (
     coordinate && {
       kind: 'incident',
+      id: incident.id,
       key: getItemKey('incident', incident.id),
       ...coordinate,
       incident,
@@ -77,7 +85,7 @@ export function createIncidentItem(incident: Incident): MapItem | null {
 function createMediaItem(media: MediaPin): MapItem | null {
   const { id, lat, lon } = media;
   if (lat === null || lon === null) return null;
-  return { kind: 'media', key: getItemKey('media', id), lat, lon, media };
+  return { kind: 'media', id, key: getItemKey('media', id), lat, lon, media };
 }
 
 /** Incidents come first, so that a cluster never hides one. An ended incident shows only while selected. */
@@ -100,10 +108,14 @@ export function listMapItems(
 /** What the map shows when it centers on `item`: its accuracy circle or its area as well. */
 export function getItemBounds(item: MapItem): MapCoordinate[] {
   if (item.kind === 'incident') return getIncidentBounds(item.incident);
-  if (item.kind === 'member') return getCircleBounds(item, item.accuracyM);
+  if (item.kind === 'member') return getCircleBounds(item, item.fix.accuracyM);
   return [item];
 }
 
 export function getVehicleName(vehicle: Vehicle): string {
   return vehicle.unit || vehicle.externalId;
+}
+
+export function getMediaTypeLabel({ type }: MediaPin): string {
+  return type === 'photo' ? 'Photo' : 'Video';
 }

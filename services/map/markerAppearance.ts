@@ -8,7 +8,7 @@ import {
 } from '@/services/format';
 import { getAgeMs, isApproximate } from '@/services/positions/freshness';
 
-import { getVehicleName, type MapItem } from './mapItems';
+import { getMediaTypeLabel, getVehicleName, type MapItem } from './mapItems';
 
 /** Only primitive values, so that a shallow comparison tells whether a marker has changed. */
 export interface MarkerAppearance {
@@ -31,8 +31,8 @@ export function describeItem(item: MapItem, nowMs: number): MarkerAppearance {
   switch (item.kind) {
     case 'member': {
       const { isStale, user } = item.member;
-      const age = isStale && formatDuration(getAgeMs(item.recordedAt, nowMs));
-      const hasLowAccuracy = isApproximate(item.accuracyM);
+      const age = isStale && formatDuration(getAgeMs(item.fix.recordedAt, nowMs));
+      const hasLowAccuracy = isApproximate(item.fix.accuracyM);
       return {
         symbol: 'member',
         text: getInitials(user.displayName),
@@ -70,7 +70,7 @@ export function describeItem(item: MapItem, nowMs: number): MarkerAppearance {
         symbol: item.media.type,
         isStale: false,
         accessibilityLabel: joinPhrases(
-          item.media.type === 'photo' ? 'Photo' : 'Video',
+          `${getMediaTypeLabel(item.media)} by ${item.media.authorName}`,
           item.media.caption,
         ),
       };

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { colors, radii, spacing, tones } from '@/constants/theme';
+
+interface StatTilesProps {
+  /** A null value is shown as unknown. */
+  stats: { label: string; value: string | null; needsAttention?: boolean }[];
+  tileColor?: string;
+}
+
+export function StatTiles({ stats, tileColor = colors.background }: StatTilesProps): ReactElement {
+  return (
+    <View style={styles.tiles}>
+      {stats.map(({ label, value, needsAttention }) => (
+        <View key={label} accessible style={[styles.tile, { backgroundColor: tileColor }]}>
+          <AppText variant="caption" color={needsAttention ? tones.attention.text : undefined}>
+            {label}
+          </AppText>
+          <AppText
+            variant="label"
+            color={value ? colors.title : colors.secondary}
+            style={styles.value}
+          >
+            {value ?? 'Unknown'}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm + 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+  },
+  value: { fontSize: 14 },
+});
