@@ -4,11 +4,18 @@ import type {
   LocationFix,
   TrackingState,
   UnitStatus,
+  User,
   Vehicle,
 } from '@/services/api/schema';
 
 export function toTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
+}
+
+/** The user's id is `displayName`. */
+export function createResponder(displayName: string, fields: Partial<User> = {}): User {
+  const defaults = { agencyId: 'agency-1', unit: 'E7', teamIds: [], isActive: true };
+  return { ...defaults, id: displayName, displayName, role: 'responder', ...fields };
 }
 
 /** Tracking is on at 60 s, with an accurate fix from `recordedAtMs`. */
