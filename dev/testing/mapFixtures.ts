@@ -8,6 +8,9 @@ import type {
   Vehicle,
 } from '@/services/api/schema';
 
+export const INCIDENT_ID = '00000000-0000-4000-8000-000000000001';
+const VEHICLE_ID = '00000000-0000-4000-8000-000000000002';
+
 export function toTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
@@ -35,7 +38,7 @@ export function createTrackingState(
 
 export function createVehicle(recordedAtMs: number, fields: Partial<Vehicle> = {}): Vehicle {
   return {
-    id: 'vehicle-1',
+    id: VEHICLE_ID,
     externalId: 'AVL-107',
     unit: 'E7',
     lat: 47.602,
@@ -55,7 +58,7 @@ export function createUnit(name: string, status: UnitStatus, changedAtMs: number
 /** An active priority 1 call to which unit E7 has been dispatched. */
 export function createIncident(reportedAtMs: number, fields: Partial<Incident> = {}): Incident {
   return {
-    id: 'incident-1',
+    id: INCIDENT_ID,
     externalId: 'F-1042',
     type: 'Kitchen fire',
     title: 'Kitchen fire',

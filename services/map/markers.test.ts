@@ -3,6 +3,7 @@ import {
   createResponder,
   createTrackingState,
   createVehicle,
+  INCIDENT_ID,
 } from '@/dev/testing/mapFixtures';
 import type { LocationFix } from '@/services/api/schema';
 import { createMember, type Member } from '@/services/positions/members';
@@ -93,7 +94,7 @@ describe('markers', () => {
     const incidents = [createIncident(NOW_MS, { status: 'closed' })];
 
     expect(listMarkers({ incidents })).toHaveLength(0);
-    expect(listMarkers({ incidents }, 'incident:incident-1')).toHaveLength(1);
+    expect(listMarkers({ incidents }, `incident:${INCIDENT_ID}`)).toHaveLength(1);
   });
 
   it('draws no marker far outside the region', () => {
