@@ -78,7 +78,7 @@ export function createServices(platform: Platform, overrides: ServiceOverrides =
     alerts: new AlertService(context, messaging, watch, pushGateway),
     heartRate: new HeartRateService(context, watch),
     positions: new PositionService(context),
-    ownPosition: new OwnPositionService(context),
+    ownPosition: new OwnPositionService(context, device),
     incidents: overrides.dispatchFeed ?? new ApiDispatchFeed(context),
     media: new MediaService(context, directory, messaging, tracking),
     start: async () => {

@@ -6,8 +6,8 @@ import { useServices } from '@/contexts/AppContext';
 
 /** Says why the user's own position is missing or vague, and leads to the fix. */
 export function LocationBanner(): ReactElement | null {
-  const { ownPosition, platform, tasks } = useServices();
-  const permission = useStore(ownPosition.store, (state) => state.permission);
+  const { device, platform, tasks } = useServices();
+  const permission = useStore(device.store, (state) => state.locationPermission);
   if (!permission) return null;
 
   function createSettingsAction(method: 'openAppSettings' | 'openLocationSettings'): {
@@ -26,7 +26,7 @@ export function LocationBanner(): ReactElement | null {
         tone="info"
         icon="navigate"
         message="Allow location to see yourself and how far away others are."
-        action={{ label: 'Allow', onPress: () => void ownPosition.requestPermission() }}
+        action={{ label: 'Allow', onPress: () => void device.requestForegroundLocation() }}
       />
     );
   }

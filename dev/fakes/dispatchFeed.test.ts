@@ -18,5 +18,8 @@ it('applies a status to the user’s unit', async () => {
 
   await feed.setUnitStatus(INCIDENT_ID, 'onScene');
 
-  expect((await feed.getIncident(INCIDENT_ID))?.units[0]).toMatchObject({ name: 'E7', status: 'onScene' });
+  expect((await feed.getIncident(INCIDENT_ID))?.units[0]).toMatchObject({
+    name: 'E7',
+    status: 'onScene',
+  });
 });

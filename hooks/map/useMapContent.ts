@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import { useIncidents } from '@/hooks/incidents/useIncidents';
-import { useMediaPins } from '@/hooks/media/useMediaPins';
 import { useMembers, useVehicles } from '@/hooks/positions/usePositions';
 import { listMapItems, type MapItem } from '@/services/map/mapItems';
 
@@ -20,7 +19,6 @@ export function useMapContent(selection: MapSelection | null, nowMs: number): Ma
   const { members, hasFailed, retry } = useMembers(nowMs);
   const vehicles = useVehicles();
   const incidents = useIncidents();
-  const mediaPins = useMediaPins(selection?.kind === 'media' ? selection.id : undefined);
 
   const items = useMemo(
     () =>
@@ -29,7 +27,7 @@ export function useMapContent(selection: MapSelection | null, nowMs: number): Ma
         selectedKey,
         nowMs,
       ),
-    [members, vehicles, incidents.data, mediaPins, selectedKey, nowMs],
+    [members, vehicles, incidents.data, selectedKey, nowMs],
   );
 
   return {

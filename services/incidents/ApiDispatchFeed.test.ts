@@ -37,13 +37,20 @@ function listSentChanges(): UnitStatusRequest[] {
 }
 
 function refuseChanges(): () => void {
-  return agency.server.interceptRequests(STATUS_ROUTE, () => createProblemResponse(403, 'unit_not_assigned'));
+  return agency.server.interceptRequests(STATUS_ROUTE, () =>
+    createProblemResponse(403, 'unit_not_assigned'),
+  );
 }
 
 beforeEach(async () => {
   agency = new TestAgency();
   const reportedAtMs = agency.clock.getTimeMs() - MINUTE_MS;
-  serverIncident = createIncident(reportedAtMs, { units: [createUnit('E7', 'dispatched', reportedAtMs), createUnit('L3', 'dispatched', reportedAtMs)] });
+  serverIncident = createIncident(reportedAtMs, {
+    units: [
+      createUnit('E7', 'dispatched', reportedAtMs),
+      createUnit('L3', 'dispatched', reportedAtMs),
+    ],
+  });
   agency.server.getSnapshotFields = () => ({ incidents: [serverIncident] });
   agency.server.setRoute<UnitStatusRequest>(STATUS_ROUTE, ({ body: { status, changedAt } }) => {
     const units = [{ name: 'E7', status, changedAt }, ...serverIncident.units.slice(1)];
@@ -81,15 +88,22 @@ describe('incidents', () => {
   });
 
   it('deletes one that ended over 24 hours ago', async () => {
-    await updateIncident({ status: 'closed', closedAt: toTimestamp(agency.clock.getTimeMs() - DAY_MS - 1) });
+    await updateIncident({
+      status: 'closed',
+      closedAt: toTimestamp(agency.clock.getTimeMs() - DAY_MS - 1),
+    });
 
     expect(await phone.services.incidents.listIncidents()).toEqual([]);
   });
 
   it('asks the server for one that is not stored', async () => {
-    agency.server.setRoute('GET /incidents/{id}', ({ id }) => createJsonResponse({ ...serverIncident, id }));
+    agency.server.setRoute('GET /incidents/{id}', ({ id }) =>
+      createJsonResponse({ ...serverIncident, id }),
+    );
 
-    expect(await phone.services.incidents.getIncident(OTHER_INCIDENT_ID)).toMatchObject({ id: OTHER_INCIDENT_ID });
+    expect(await phone.services.incidents.getIncident(OTHER_INCIDENT_ID)).toMatchObject({
+      id: OTHER_INCIDENT_ID,
+    });
   });
 
   it('gives null for one that the server does not know', async () => {
@@ -126,7 +140,10 @@ describe('a unit status', () => {
       { unit: 'E7', status: 'enRoute', changedAt: toTimestamp(firstTapMs) },
       { unit: 'E7', status: 'onScene', changedAt: toTimestamp(firstTapMs + 4 * MINUTE_MS) },
     ]);
-    expect(await getIncident()).toMatchObject({ units: [{ status: 'onScene' }, {}], unsentStatus: null });
+    expect(await getIncident()).toMatchObject({
+      units: [{ status: 'onScene' }, {}],
+      unsentStatus: null,
+    });
   });
 
   it('is sent once after a double tap', async () => {
@@ -187,7 +204,10 @@ describe('a refused unit status', () => {
 
     await phone.services.incidents.retryUnitStatus(INCIDENT_ID);
 
-    expect(await getIncident()).toMatchObject({ units: [{ status: 'enRoute', changedAt: listSentChanges()[0]?.changedAt }, {}], unsentStatus: null });
+    expect(await getIncident()).toMatchObject({
+      units: [{ status: 'enRoute', changedAt: listSentChanges()[0]?.changedAt }, {}],
+      unsentStatus: null,
+    });
   });
 
   it('can be deleted', async () => {

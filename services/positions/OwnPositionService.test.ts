@@ -7,7 +7,13 @@ let phone: TestPhone;
 
 async function moveTo(lat: number): Promise<void> {
   await flushPromises();
-  await phone.platform.location.setPosition({ lat, lon: 5, accuracyM: 6, heading: null, timestampMs: agency.clock.getTimeMs() });
+  await phone.platform.location.setPosition({
+    lat,
+    lon: 5,
+    accuracyM: 6,
+    heading: null,
+    timestampMs: agency.clock.getTimeMs(),
+  });
 }
 
 function getLatitude(): number | undefined {
@@ -44,7 +50,10 @@ describe('with permission', () => {
     unsubscribeSecond();
     await moveTo(2);
 
-    expect(phone.services.ownPosition.store.getState()).toMatchObject({ reading: { lat: 1 }, isLive: false });
+    expect(phone.services.ownPosition.store.getState()).toMatchObject({
+      reading: { lat: 1 },
+      isLive: false,
+    });
   });
 
   it('pauses in the background', async () => {

@@ -1,40 +1,40 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { LocationPermission, LocationReading } from '@/platform/location';
+import type { LocationReading } from '@/platform/location';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { ServiceContext } from '@/services/context';
+import { type DeviceStatusService, hasLocationAccess } from '@/services/device/DeviceStatusService';
 
 import type { OwnFix } from './ownPosition';
 
 export interface OwnPositionState {
-  /** Null until it has been read. */
-  permission: LocationPermission | null;
   reading: OwnFix | null;
   /** True when `reading` came from the watch that is still running. */
   isLive: boolean;
 }
 
-export function canReadLocation({ access, isServiceEnabled }: LocationPermission): boolean {
-  return isServiceEnabled && (access === 'whileInUse' || access === 'always');
-}
-
 /** The phone's position for the screens. It stays on the phone, and is independent of tracking. */
 export class OwnPositionService {
   readonly store = createStore<OwnPositionState>(() => ({
-    permission: null,
     reading: null,
     isLive: false,
   }));
   private readonly subscribers = new Set<symbol>();
   private stopWatch: Unsubscribe | null = null;
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly device: DeviceStatusService,
+  ) {
     const { platform, session } = context;
-    const unsubscribe = platform.appState.onForegroundChange(() => void this.refreshPermission());
+    const subscriptions = [
+      platform.appState.onForegroundChange(() => this.updateWatch()),
+      device.store.subscribe(() => this.updateWatch()),
+    ];
     session.addLifecycle({
       erase: () => this.store.setState({ reading: null, isLive: false }),
       dispose: () => {
-        unsubscribe();
+        subscriptions.forEach((unsubscribe) => unsubscribe());
         this.subscribers.clear();
         this.updateWatch();
       },
@@ -45,36 +45,19 @@ export class OwnPositionService {
   subscribe(): Unsubscribe {
     const subscriber = Symbol();
     this.subscribers.add(subscriber);
-    void this.refreshPermission();
+    this.updateWatch();
     return () => {
       this.subscribers.delete(subscriber);
       this.updateWatch();
     };
   }
 
-  requestPermission(): Promise<void> {
-    return this.storePermission(() => this.context.platform.location.requestForegroundPermission());
-  }
-
-  private async refreshPermission(): Promise<void> {
-    if (this.subscribers.size > 0) {
-      await this.storePermission(() => this.context.platform.location.getPermission());
-    }
-  }
-
-  private storePermission(getPermission: () => Promise<LocationPermission>): Promise<void> {
-    return this.context.tasks.run('ownPosition.getPermission', async () => {
-      this.store.setState({ permission: await getPermission() });
-      this.updateWatch();
-    });
-  }
-
   private updateWatch(): void {
     const { appState, location } = this.context.platform;
-    const { permission } = this.store.getState();
+    const permission = this.device.store.getState().locationPermission;
     const isNeeded = this.subscribers.size > 0 && appState.isForeground();
 
-    if (isNeeded && permission && canReadLocation(permission)) {
+    if (isNeeded && hasLocationAccess(permission) && permission?.isServiceEnabled) {
       this.stopWatch ??= location.watchPosition((reading) => this.storeReading(reading));
     } else if (this.stopWatch) {
       this.stopWatch();

@@ -1,6 +1,11 @@
 import { flushPromises } from '@/dev/fakes/clock';
 import { createJsonResponse, createProblemResponse } from '@/dev/inMemoryServer/http';
-import { createIncident, createTrackingState, createUnit, createVehicle } from '@/dev/testing/mapFixtures';
+import {
+  createIncident,
+  createTrackingState,
+  createUnit,
+  createVehicle,
+} from '@/dev/testing/mapFixtures';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 import type { Incident, TrackingState, Vehicle } from '@/services/api/schema';
@@ -14,7 +19,9 @@ let listedStates: TrackingState[];
 let listedVehicles: Vehicle[];
 
 function createState(offsetMin: number, lat: number): TrackingState {
-  return createTrackingState(agency.marcus.id, agency.clock.getTimeMs() + offsetMin * MINUTE_MS, { lat });
+  return createTrackingState(agency.marcus.id, agency.clock.getTimeMs() + offsetMin * MINUTE_MS, {
+    lat,
+  });
 }
 
 async function sendFrame(trackingStates: TrackingState[], vehicles: Vehicle[] = []): Promise<void> {
@@ -23,20 +30,29 @@ async function sendFrame(trackingStates: TrackingState[], vehicles: Vehicle[] = 
 }
 
 async function sendIncident(fields: Partial<Incident>): Promise<void> {
-  agency.server.events.appendEvent({ type: 'incident.updated', data: createIncident(agency.clock.getTimeMs(), fields) });
+  agency.server.events.appendEvent({
+    type: 'incident.updated',
+    data: createIncident(agency.clock.getTimeMs(), fields),
+  });
   await flushPromises();
 }
 
 async function listLatitudes(): Promise<(number | undefined)[] | undefined> {
-  return (await phone.services.positions.listTrackingStates())?.map(({ position }) => position?.lat);
+  return (await phone.services.positions.listTrackingStates())?.map(
+    ({ position }) => position?.lat,
+  );
 }
 
 beforeEach(async () => {
   agency = new TestAgency();
   listedStates = [createState(-10, 10)];
   listedVehicles = [];
-  agency.server.setRoute(LIST_ROUTE, () => createJsonResponse({ items: listedStates, nextCursor: null }));
-  agency.server.setRoute('GET /vehicles', () => createJsonResponse({ items: listedVehicles, nextCursor: null }));
+  agency.server.setRoute(LIST_ROUTE, () =>
+    createJsonResponse({ items: listedStates, nextCursor: null }),
+  );
+  agency.server.setRoute('GET /vehicles', () =>
+    createJsonResponse({ items: listedVehicles, nextCursor: null }),
+  );
   phone = await agency.signInPhone(agency.dana);
 });
 
@@ -60,7 +76,9 @@ describe('live positions', () => {
   it('applies a tracking change that comes without a newer fix', async () => {
     await sendFrame([{ ...createState(-10, 10), enabled: false, intervalSec: 300 }]);
 
-    expect(await phone.services.positions.listTrackingStates()).toMatchObject([{ enabled: false, intervalSec: 300, position: { lat: 10 } }]);
+    expect(await phone.services.positions.listTrackingStates()).toMatchObject([
+      { enabled: false, intervalSec: 300, position: { lat: 10 } },
+    ]);
   });
 
   it('moves a vehicle only to a newer position', async () => {
@@ -105,11 +123,15 @@ describe('refetching', () => {
 
     await phone.services.positions.refresh();
 
-    expect(await phone.services.positions.listTrackingStates()).toMatchObject([{ intervalSec: 15, position: { lat: 11 } }]);
+    expect(await phone.services.positions.listTrackingStates()).toMatchObject([
+      { intervalSec: 15, position: { lat: 11 } },
+    ]);
   });
 
   it('reports a failure, and retries by itself', async () => {
-    const stopFailing = agency.server.interceptRequests(LIST_ROUTE, () => createProblemResponse(503, 'unavailable'));
+    const stopFailing = agency.server.interceptRequests(LIST_ROUTE, () =>
+      createProblemResponse(503, 'unavailable'),
+    );
     await phone.services.positions.refresh();
     expect(phone.services.positions.store.getState().hasRefreshFailed).toBe(true);
 
