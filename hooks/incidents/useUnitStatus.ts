@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { usePlatform, useServices } from '@/contexts/AppContext';
+import { useCommand } from '@/hooks/useCommand';
 import type { ResponderStatus } from '@/services/incidents/units';
 
 export interface UnitStatusActions {
@@ -14,16 +13,15 @@ export interface UnitStatusActions {
 export function useUnitStatus(incidentId: string): UnitStatusActions {
   const { incidents } = useServices();
   const { haptics } = usePlatform();
-  const { mutate, isError } = useMutation({
-    mutationFn: (action: () => Promise<void>) => action(),
-    onSuccess: () => haptics.playFeedback('send'),
-    onError: () => haptics.playFeedback('error'),
-  });
-
+  const { runCommand, hasFailed } = useCommand();
   return {
-    setStatus: (status) => mutate(() => incidents.setUnitStatus(incidentId, status)),
-    retry: () => mutate(() => incidents.retryUnitStatus(incidentId)),
-    discard: () => mutate(() => incidents.discardUnitStatus(incidentId)),
-    hasSaveFailed: isError,
+    setStatus: (status) =>
+      runCommand(async () => {
+        await incidents.setUnitStatus(incidentId, status);
+        haptics.playFeedback('send');
+      }),
+    retry: () => runCommand(() => incidents.retryUnitStatus(incidentId)),
+    discard: () => runCommand(() => incidents.discardUnitStatus(incidentId)),
+    hasSaveFailed: hasFailed,
   };
 }

@@ -23,7 +23,7 @@ export function useMapContent(selection: MapSelection | null, nowMs: number): Ma
   const items = useMemo(
     () =>
       listMapItems(
-        { members: members ?? [], vehicles, incidents: incidents.data ?? [], mediaPins: mediaPins },
+        { members: members ?? [], vehicles, incidents: incidents.data ?? [], mediaPins: [] },
         selectedKey,
         nowMs,
       ),
