@@ -36,6 +36,9 @@ export function addDefaultRoutes(server: InMemoryServer): void {
 
 function addMessagingRoutes(server: InMemoryServer): void {
   const { messaging } = server;
+  server.setRoute('GET /conversations', (_request, user) =>
+    createJsonResponse({ items: messaging.listConversations(user), nextCursor: null }),
+  );
   server.setRoute<DirectConversationRequest>('POST /conversations/direct', ({ body }, user) => {
     const otherUser = server.users.get(body.userId);
     if (!otherUser) return NOT_FOUND;

@@ -1,11 +1,13 @@
 import { hasErrorCode } from '../api/ApiError';
+import type { Message } from '../api/schema';
 import type { ServiceContext } from '../context';
 import { RetryingTask } from '../support/RetryingTask';
-import { isMemberOf } from './conversationStore';
+import { isMemberOf, selectUnknownConversationIds, storeConversations } from './conversationStore';
 import { MESSAGE_PAGE_SIZE } from './MessageReader';
 import { storeMessages } from './messageStore';
 import type { Outbox } from './Outbox';
-import { CONVERSATIONS_TOPIC } from './topics';
+import { advanceProgress } from './receiptStore';
+import type { VisibleConversation } from './VisibleConversation';
 
 /** Fetches messages from before this phone began to follow a conversation. */
 export class HistoryLoader {
@@ -14,6 +16,7 @@ export class HistoryLoader {
   constructor(
     private readonly context: ServiceContext,
     private readonly outbox: Outbox,
+    private readonly visibleConversation: VisibleConversation,
   ) {
     this.task = new RetryingTask(context, 'messaging.loadHistory', () => this.loadFirstPages());
   }
@@ -23,7 +26,8 @@ export class HistoryLoader {
     this.task.requestRun();
   }
 
-  async loadPage(conversationId: string, beforeSequence?: number): Promise<void> {
+  /** Stores one page and returns it, newest first. */
+  async loadPage(conversationId: string, beforeSequence?: number): Promise<Message[]> {
     const { api, database, session } = this.context;
     const { items } = await api.get('/conversations/{id}/messages', {
       path: { id: conversationId },
@@ -35,30 +39,49 @@ export class HistoryLoader {
         await this.outbox.removeConfirmedItems(transaction, items);
       }
     });
+    return items;
   }
 
   private async loadFirstPages(): Promise<number> {
-    const { database } = this.context;
-    const conversations = await database.selectRows<{ id: string }>(
+    await this.loadUnknownConversations();
+    const conversations = await this.context.database.selectRows<{ id: string }>(
       'SELECT id FROM conversations WHERE needs_history ORDER BY last_message_at DESC',
     );
     for (const { id } of conversations) {
-      await this.loadPage(id).catch((error: unknown) => {
-        // The user has left meanwhile, and the event that says so is on the way.
-        if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'forbidden')) {
-          throw error;
-        }
-      });
-      await database.runTransaction(async (transaction) => {
-        await transaction.runStatement(
-          `UPDATE conversations
-           SET needs_history = 0, delivered_sequence = max(delivered_sequence, snapshot_sequence)
-           WHERE id = ?`,
-          [id],
-        );
-        transaction.markChanged(CONVERSATIONS_TOPIC);
-      });
+      await this.loadFirstPage(id);
     }
     return 0;
+  }
+
+  private async loadFirstPage(conversationId: string): Promise<void> {
+    const [newestMessage] = await this.loadPage(conversationId).catch((error: unknown) => {
+      // The user has left meanwhile, and the event that says so is on the way.
+      if (hasErrorCode(error, 'not_found')) {
+        return [];
+      }
+      throw error;
+    });
+    const deliveredSequence = newestMessage?.sequence ?? 0;
+    await this.context.database.runTransaction(async (transaction) => {
+      await transaction.runStatement('UPDATE conversations SET needs_history = 0 WHERE id = ?', [
+        conversationId,
+      ]);
+      await advanceProgress(transaction, [{ conversationId, deliveredSequence, readSequence: 0 }]);
+      await this.visibleConversation.markRead(transaction);
+    });
+  }
+
+  /** A snapshot leaves out the channel of a long-ended incident, which can still get a message. */
+  private async loadUnknownConversations(): Promise<void> {
+    const { api, database, session } = this.context;
+    if ((await selectUnknownConversationIds(database)).length === 0) {
+      return;
+    }
+    const { items } = await api.get('/conversations');
+    await database.runTransaction(async (transaction) => {
+      const unknownIds = await selectUnknownConversationIds(transaction);
+      const conversations = items.filter(({ id }) => unknownIds.includes(id));
+      await storeConversations(transaction, session.getUser().id, conversations);
+    });
   }
 }

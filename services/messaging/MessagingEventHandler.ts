@@ -4,6 +4,7 @@ import type { Transaction } from '../database/Transaction';
 import type { EventOfType } from '../sync/EventApplier';
 import {
   clearServerState,
+  hasUnknownConversation,
   leaveConversation,
   storeConversations,
   storeSnapshotCounts,
@@ -99,7 +100,7 @@ export class MessagingEventHandler {
     await advanceProgress(transaction, deliveries);
     await this.visibleConversation.markRead(transaction);
     this.notifier.addMessages(transaction, createdMessages);
-    if (conversations.length > 0) {
+    if (conversations.length > 0 || (await hasUnknownConversation(transaction, createdMessages))) {
       transaction.afterCommit(() => this.history.requestFirstPages());
     }
   }

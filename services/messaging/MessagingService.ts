@@ -45,9 +45,9 @@ export class MessagingService {
     this.outbox = new Outbox(context);
     this.messageReader = new MessageReader(context, directory, this.outbox);
     this.conversationReader = new ConversationReader(context, directory, this.messageReader);
-    this.history = new HistoryLoader(context, this.outbox);
     this.notifier = new ReceivedMessageNotifier(context);
     this.visibleConversation = new VisibleConversation(context);
+    this.history = new HistoryLoader(context, this.outbox, this.visibleConversation);
     new MessagingEventHandler(
       context,
       this.outbox,
@@ -95,8 +95,8 @@ export class MessagingService {
   }
 
   /** Fills the gap below a page, given its `nextBeforeSequence`. Rejects with `ApiError`. */
-  loadHistory(conversationId: string, beforeSequence?: number): Promise<void> {
-    return this.history.loadPage(conversationId, beforeSequence);
+  async loadHistory(conversationId: string, beforeSequence?: number): Promise<void> {
+    await this.history.loadPage(conversationId, beforeSequence);
   }
 
   getMessage(messageId: string): Promise<MessageView | null> {

@@ -34,9 +34,9 @@ export class ReceivedMessageNotifier {
       return;
     }
     const rows = await database.selectRows<{ id: string }>(
-      `SELECT m.id FROM messages m JOIN conversations c ON c.id = m.conversation_id
+      `SELECT m.id FROM messages m LEFT JOIN conversations c ON c.id = m.conversation_id
        WHERE m.id IN (SELECT value FROM json_each(?))
-         AND (m.sequence > c.read_sequence OR ${IS_AWAITING_ACK})`,
+         AND (m.sequence > coalesce(c.read_sequence, 0) OR ${IS_AWAITING_ACK})`,
       [JSON.stringify(candidates.map(({ id }) => id))],
     );
     const outstandingIds = new Set(rows.map(({ id }) => id));

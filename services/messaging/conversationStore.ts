@@ -114,6 +114,28 @@ export async function isMemberOf(reader: SqlReader, conversationId: string): Pro
   return row !== null;
 }
 
+export async function hasUnknownConversation(
+  reader: SqlReader,
+  messages: readonly { conversationId: string }[],
+): Promise<boolean> {
+  if (messages.length === 0) {
+    return false;
+  }
+  const row = await reader.selectRow(
+    'SELECT 1 FROM json_each(?) WHERE value NOT IN (SELECT id FROM conversations) LIMIT 1',
+    [JSON.stringify(messages.map((message) => message.conversationId))],
+  );
+  return row !== null;
+}
+
+/** The conversations that have a stored message but no row of their own. */
+export async function selectUnknownConversationIds(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.selectRows<{ id: string }>(
+    'SELECT DISTINCT conversation_id AS id FROM messages EXCEPT SELECT id FROM conversations',
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function selectDraft(
   reader: SqlReader,
   conversationId: string,

@@ -278,6 +278,19 @@ describe('conversation list', () => {
     expect(await phone.listMessages(conversationId)).toHaveLength(1);
   });
 
+  it('adds a channel that the snapshot left out when it gets a message', async () => {
+    const conversationId = addIncidentChannel();
+    postMessages(2, conversationId);
+    agency.server.getSnapshotFields = () => ({ conversations: [] });
+    phone = await agency.signInPhone(agency.marcus);
+
+    postMessages(1, conversationId);
+
+    expect(await listTitles()).toEqual(['Dock fire']);
+    expect(await phone.listMessages(conversationId)).toHaveLength(3);
+    expect(phone.receivedMessages).toMatchObject([{ messages: [{ sequence: 3 }] }]);
+  });
+
   it('keeps an old incident channel while an acknowledgement is pending', async () => {
     postMessages(1, addIncidentChannel(), { ackRequired: true });
     await flushPromises();
