@@ -13,3 +13,18 @@ export const MAX_LABEL_LENGTH = 60;
 export const MAX_SHAPE_COUNT = 200;
 export const PHOTO_LONG_SIDE_PX = 2048;
 export const THUMBNAIL_LONG_SIDE_PX = 480;
+export const CACHE_LIMIT_BYTES = 500 * BYTES_PER_MB;
+
+export class MediaTooLargeError extends Error {
+  constructor(
+    readonly type: MediaType,
+    readonly sizeBytes: number,
+  ) {
+    super(`${type} must be at most ${MAX_SIZE_BYTES[type]} bytes; got ${sizeBytes}`);
+    this.name = 'MediaTooLargeError';
+  }
+}
+
+export function requireAllowedSize(type: MediaType, sizeBytes: number): void {
+  if (sizeBytes > MAX_SIZE_BYTES[type]) throw new MediaTooLargeError(type, sizeBytes);
+}

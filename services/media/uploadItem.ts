@@ -1,0 +1,97 @@
+import type { TemporaryFile } from '@/platform/media';
+
+import { REQUEST_TIMEOUT_MS } from '../api/ApiClient';
+import { ApiError, hasErrorCode } from '../api/ApiError';
+import type { MediaItem, MediaMetadata } from '../api/schema';
+import type { CoreContext } from '../context';
+import type { ChunkStore } from './ChunkStore';
+import { runWithStallTimeout } from './stallTimeout';
+import { toTransferResponse } from './transferResponse';
+import type { TransferOptions } from './types';
+
+/**
+ * Progress counts bytes handed to the system, whose send buffer can take much longer than the usual
+ * timeout to empty on a weak link.
+ */
+const RESPONSE_TIMEOUT_MS = 6 * REQUEST_TIMEOUT_MS;
+
+async function findUploadedItem(
+  { api }: CoreContext,
+  id: string,
+  signal?: AbortSignal,
+): Promise<MediaItem | null> {
+  try {
+    return await api.get('/media/{id}', { path: { id }, signal });
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return null;
+    throw error;
+  }
+}
+
+/** The phone streams a request body only from a file, so the whole multipart body goes in one. */
+function writeRequestBody(
+  { platform }: CoreContext,
+  chunks: ChunkStore,
+  metadata: MediaMetadata,
+  boundary: string,
+): Promise<TemporaryFile> {
+  return platform.media.files.writeFile('multipart', async (append) => {
+    const appendText = (text: string): void => append(new TextEncoder().encode(text));
+    const disposition = `--${boundary}\r\nContent-Disposition: form-data`;
+    appendText(`${disposition}; name="metadata"\r\n\r\n${JSON.stringify(metadata)}`);
+    for (const part of ['thumbnail', 'file'] as const) {
+      appendText(`\r\n${disposition}; name="${part}"; filename="${part}"\r\n\r\n`);
+      const sizeBytes = await chunks.getStoredSize(metadata.id, part);
+      await chunks.exportPart(metadata.id, part, sizeBytes, append);
+    }
+    appendText(`\r\n--${boundary}--\r\n`);
+  });
+}
+
+async function postRequestBody(
+  { api, platform }: CoreContext,
+  body: TemporaryFile,
+  boundary: string,
+  options: TransferOptions,
+): Promise<MediaItem> {
+  const { status, data } = await api.runTransfer(
+    '/media',
+    ({ url, headers, signal: requestSignal }) =>
+      runWithStallTimeout(platform.clock, REQUEST_TIMEOUT_MS, requestSignal, async (signal, restartTimer) => {
+        const response = await platform.media.uploadFile({
+          url,
+          headers: { ...headers, 'Content-Type': `multipart/form-data; boundary=${boundary}` },
+          body,
+          signal,
+          onProgress(sentBytes) {
+            restartTimer(sentBytes < body.sizeBytes ? REQUEST_TIMEOUT_MS : RESPONSE_TIMEOUT_MS);
+            options.onProgress?.(sentBytes / body.sizeBytes);
+          },
+        });
+        return toTransferResponse(response.status, response.headers, () => response.bodyText);
+      }),
+    { signal: options.signal },
+  );
+  // A captive portal answers 200 with a page of its own.
+  if (!data) throw new ApiError('network', { cause: new Error(`status ${status} without JSON`) });
+  return data as MediaItem;
+}
+
+/** Uploads the item's stored bytes, unless an earlier attempt reached the server. */
+export async function uploadItem(
+  context: CoreContext,
+  chunks: ChunkStore,
+  metadata: MediaMetadata,
+  options: TransferOptions,
+): Promise<MediaItem> {
+  const uploadedItem = await findUploadedItem(context, metadata.id, options.signal);
+  if (uploadedItem) return uploadedItem;
+
+  const boundary = context.platform.random.createUuid();
+  const body = await writeRequestBody(context, chunks, metadata, boundary);
+  try {
+    return await postRequestBody(context, body, boundary, options);
+  } finally {
+    await context.platform.media.files.deleteFile(body);
+  }
+}
