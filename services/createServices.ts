@@ -80,7 +80,7 @@ export function createServices(platform: Platform, overrides: ServiceOverrides =
     positions: new PositionService(context),
     ownPosition: new OwnPositionService(context, device),
     incidents: overrides.dispatchFeed ?? new ApiDispatchFeed(context),
-    media: new MediaService(context, directory, messaging, tracking),
+    media: new MediaService(context, messaging),
     start: async () => {
       await context.session.whenReady();
     },

@@ -102,7 +102,7 @@ export class MediaDownloader {
 
   private async requestBytes(request: ByteRequest): Promise<Uint8Array> {
     const { api, platform } = this.context;
-    const { bytes, headers: responseHeaders } = await api.runTransfer(
+    const { bytes } = await api.runTransfer(
       request.path,
       ({ url, headers, signal: requestSignal }) =>
         runWithStallTimeout(platform.clock, REQUEST_TIMEOUT_MS, requestSignal, async (signal, restartTimer) => {
@@ -123,11 +123,6 @@ export class MediaDownloader {
         }),
       { signal: request.signal },
     );
-    // A captive portal answers 200 with a page of its own, which must not enter the cache.
-    const contentType = String(responseHeaders?.['content-type']);
-    if (!(contentType in EXTENSIONS)) {
-      throw new ApiError('network', { cause: new Error(`Content-Type ${contentType} is not media`) });
-    }
     return bytes;
   }
 }

@@ -1,6 +1,6 @@
 import type { LocationReading } from '@/platform/location';
 
-import { MINUTE_MS } from '../format';
+import { MINUTE_MS } from '../time/durations';
 import type { CapturePosition } from './types';
 
 const MAX_FIX_AGE_MS = 5 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import type { TemporaryFile } from '@/platform/media';
 
 import { REQUEST_TIMEOUT_MS } from '../api/ApiClient';
-import { ApiError, hasErrorCode } from '../api/ApiError';
+import { hasErrorCode } from '../api/ApiError';
 import type { MediaItem, MediaMetadata } from '../api/schema';
 import type { CoreContext } from '../context';
 import type { ChunkStore } from './ChunkStore';
@@ -54,7 +54,7 @@ async function postRequestBody(
   boundary: string,
   options: TransferOptions,
 ): Promise<MediaItem> {
-  const { status, data } = await api.runTransfer(
+  const { data } = await api.runTransfer(
     '/media',
     ({ url, headers, signal: requestSignal }) =>
       runWithStallTimeout(platform.clock, REQUEST_TIMEOUT_MS, requestSignal, async (signal, restartTimer) => {
@@ -72,8 +72,6 @@ async function postRequestBody(
       }),
     { signal: options.signal },
   );
-  // A captive portal answers 200 with a page of its own.
-  if (!data) throw new ApiError('network', { cause: new Error(`status ${status} without JSON`) });
   return data as MediaItem;
 }
 
