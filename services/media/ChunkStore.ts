@@ -43,7 +43,12 @@ export class ChunkStore {
     return row?.sizeBytes ?? 0;
   }
 
-  async writeChunk(mediaId: string, part: MediaPart, offset: number, bytes: Uint8Array): Promise<void> {
+  async writeChunk(
+    mediaId: string,
+    part: MediaPart,
+    offset: number,
+    bytes: Uint8Array,
+  ): Promise<void> {
     await this.database.runTransaction((transaction) =>
       transaction.runStatement(
         'INSERT OR REPLACE INTO media_chunks (media_id, part, chunk_index, bytes) VALUES (?, ?, ?, ?)',

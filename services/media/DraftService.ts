@@ -16,7 +16,11 @@ export class DraftService {
   }
 
   /** Takes over `file`, also when it rejects. A video over the limit is a `MediaTooLargeError`. */
-  async createDraft(type: MediaType, file: TemporaryFile, origin: CaptureOrigin): Promise<MediaDraft> {
+  async createDraft(
+    type: MediaType,
+    file: TemporaryFile,
+    origin: CaptureOrigin,
+  ): Promise<MediaDraft> {
     const { database, platform } = this.context;
     const requireSameSession = database.createSessionGuard();
     const content = await (type === 'photo' ? this.preparePhoto(file) : this.prepareVideo(file));

@@ -65,7 +65,11 @@ export class MediaDownloader {
     });
   }
 
-  private async downloadThumbnail(item: MediaItem, path: string, signal?: AbortSignal): Promise<Uint8Array> {
+  private async downloadThumbnail(
+    item: MediaItem,
+    path: string,
+    signal?: AbortSignal,
+  ): Promise<Uint8Array> {
     await this.recordUse(item);
     const bytes = await this.requestBytes({ path, signal });
     await this.chunks.writeChunk(item.id, 'thumbnail', 0, bytes);
@@ -85,13 +89,18 @@ export class MediaDownloader {
     }
   }
 
-  private async downloadChunk(item: MediaItem, offset: number, options: TransferOptions): Promise<void> {
+  private async downloadChunk(
+    item: MediaItem,
+    offset: number,
+    options: TransferOptions,
+  ): Promise<void> {
     const expectedLength = Math.min(CHUNK_SIZE_BYTES, item.sizeBytes - offset);
     const bytes = await this.requestBytes({
       path: item.fileUrl,
       headers: { Range: `bytes=${offset}-${offset + expectedLength - 1}` },
       signal: options.signal,
-      onProgress: (receivedBytes) => options.onProgress?.((offset + receivedBytes) / item.sizeBytes),
+      onProgress: (receivedBytes) =>
+        options.onProgress?.((offset + receivedBytes) / item.sizeBytes),
     });
     if (bytes.length !== expectedLength) {
       const cause = new Error(`range must have ${expectedLength} bytes; got ${bytes.length}`);
@@ -105,22 +114,30 @@ export class MediaDownloader {
     const { bytes } = await api.runTransfer(
       request.path,
       ({ url, headers, signal: requestSignal }) =>
-        runWithStallTimeout(platform.clock, REQUEST_TIMEOUT_MS, requestSignal, async (signal, restartTimer) => {
-          const response = await axios.get<ArrayBuffer>(url, {
-            adapter: platform.network.httpAdapter,
-            headers: { ...headers, ...request.headers },
-            responseType: 'arraybuffer',
-            validateStatus: null,
-            signal,
-            onDownloadProgress({ loaded }) {
-              restartTimer();
-              request.onProgress?.(loaded);
-            },
-          });
-          const body = new Uint8Array(response.data);
-          const readText = (): string => new TextDecoder().decode(body);
-          return { ...toTransferResponse(response.status, response.headers, readText), bytes: body };
-        }),
+        runWithStallTimeout(
+          platform.clock,
+          REQUEST_TIMEOUT_MS,
+          requestSignal,
+          async (signal, restartTimer) => {
+            const response = await axios.get<ArrayBuffer>(url, {
+              adapter: platform.network.httpAdapter,
+              headers: { ...headers, ...request.headers },
+              responseType: 'arraybuffer',
+              validateStatus: null,
+              signal,
+              onDownloadProgress({ loaded }) {
+                restartTimer();
+                request.onProgress?.(loaded);
+              },
+            });
+            const body = new Uint8Array(response.data);
+            const readText = (): string => new TextDecoder().decode(body);
+            return {
+              ...toTransferResponse(response.status, response.headers, readText),
+              bytes: body,
+            };
+          },
+        ),
       { signal: request.signal },
     );
     return bytes;

@@ -6,7 +6,14 @@ import type { MessagingService } from '../messaging/MessagingService';
 import { SerialTask } from '../support/SerialTask';
 import { ChunkStore } from './ChunkStore';
 import { DraftService } from './DraftService';
-import { clearPinsExcept, deleteSentItems, hasPosition, saveItems, selectItem, selectPins } from './itemStore';
+import {
+  clearPinsExcept,
+  deleteSentItems,
+  hasPosition,
+  saveItems,
+  selectItem,
+  selectPins,
+} from './itemStore';
 import { CACHE_LIMIT_BYTES } from './limits';
 import { MediaDownloader } from './MediaDownloader';
 import type { MediaPin } from './types';
@@ -30,7 +37,9 @@ export class MediaService {
     const { database, platform, session, tasks } = context;
     const { files } = platform.media;
     const chunks = new ChunkStore(database, files);
-    const trimTask = new SerialTask(() => tasks.run('media.trimCache', () => chunks.trim(CACHE_LIMIT_BYTES)));
+    const trimTask = new SerialTask(() =>
+      tasks.run('media.trimCache', () => chunks.trim(CACHE_LIMIT_BYTES)),
+    );
     this.trimCache = () => void trimTask.run();
     this.drafts = new DraftService(context);
     this.uploads = new UploadService(context, messaging, chunks, this.trimCache);
@@ -77,18 +86,29 @@ export class MediaService {
         }
       }
     });
-    sync.onEvents(['conversation.updated'], (transaction) => transaction.setValue(NEEDS_PIN_REFRESH_KEY, true));
-    const refreshTask = new SerialTask(() => tasks.run('media.refreshPins', () => this.refreshPins()));
+    sync.onEvents(['conversation.updated'], (transaction) =>
+      transaction.setValue(NEEDS_PIN_REFRESH_KEY, true),
+    );
+    const refreshTask = new SerialTask(() =>
+      tasks.run('media.refreshPins', () => this.refreshPins()),
+    );
     sync.onSynced(() => refreshTask.run());
   }
 
   private async applySnapshot(transaction: Transaction, snapshot: Snapshot): Promise<void> {
     const { conversations, mediaPins, user } = snapshot;
     if (user.role === 'responder') {
-      await deleteSentItems(transaction, 'NOT IN', conversations.map(({ id }) => id));
+      await deleteSentItems(
+        transaction,
+        'NOT IN',
+        conversations.map(({ id }) => id),
+      );
       transaction.afterCommit(this.trimCache);
     }
-    await clearPinsExcept(transaction, mediaPins.map(({ id }) => id));
+    await clearPinsExcept(
+      transaction,
+      mediaPins.map(({ id }) => id),
+    );
     await saveItems(transaction, mediaPins, this.context.clock.getTimeMs());
   }
 

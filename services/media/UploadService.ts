@@ -10,16 +10,27 @@ import { Listeners } from '../support/Listeners';
 import type { ChunkStore } from './ChunkStore';
 import { deleteItem, insertUnsentItem, markItemSent, saveItems, selectItem } from './itemStore';
 import { MAX_CAPTION_LENGTH, requireAllowedSize, THUMBNAIL_LONG_SIDE_PX } from './limits';
-import { type MediaDraft, type QueuedUpload, type ShareRequest, UPLOADS_TOPIC, type UploadView } from './types';
+import {
+  type MediaDraft,
+  type QueuedUpload,
+  type ShareRequest,
+  UPLOADS_TOPIC,
+  type UploadView,
+} from './types';
 import { uploadItem } from './uploadItem';
 
 const UPLOAD_KIND = 'mediaUpload';
 
-function createMetadata(draft: MediaDraft, request: ShareRequest): Required<Pick<MediaMetadata, 'caption' | 'lat' | 'lon'>> & MediaMetadata {
+function createMetadata(
+  draft: MediaDraft,
+  request: ShareRequest,
+): Required<Pick<MediaMetadata, 'caption' | 'lat' | 'lon'>> & MediaMetadata {
   const caption = request.caption.replaceAll('\0', '').trim();
   const captionLength = [...caption].length;
   if (captionLength > MAX_CAPTION_LENGTH) {
-    throw new RangeError(`caption must have at most ${MAX_CAPTION_LENGTH} characters; got ${captionLength}`);
+    throw new RangeError(
+      `caption must have at most ${MAX_CAPTION_LENGTH} characters; got ${captionLength}`,
+    );
   }
   return {
     id: draft.id,
@@ -126,7 +137,11 @@ export class UploadService {
     return this.progressListeners.add(listener);
   }
 
-  private async storeThumbnail(id: string, image: TemporaryFile, requireSameSession: () => void): Promise<void> {
+  private async storeThumbnail(
+    id: string,
+    image: TemporaryFile,
+    requireSameSession: () => void,
+  ): Promise<void> {
     const { media } = this.context.platform;
     const thumbnail = await media.convertToJpeg(image, THUMBNAIL_LONG_SIDE_PX);
     try {
@@ -155,7 +170,11 @@ export class UploadService {
     this.progressListeners.emit();
   }
 
-  private async completeUpload(transaction: Transaction, item: MediaItem, { message }: QueuedUpload): Promise<void> {
+  private async completeUpload(
+    transaction: Transaction,
+    item: MediaItem,
+    { message }: QueuedUpload,
+  ): Promise<void> {
     // The user deleted the upload while its response was on the way.
     if (!(await selectItem(transaction, item.id))) return;
     const nowMs = this.context.clock.getTimeMs();

@@ -1,4 +1,4 @@
-import type { AnnotationPoint, AnnotationShape } from '@/services/api/schema';
+import type { AnnotationPoint, AnnotationShape, MediaItem } from '@/services/api/schema';
 
 export interface Size {
   width: number;
@@ -56,4 +56,9 @@ export function createLabelShape(
 ): AnnotationShape | null {
   const singleLineText = text.replace(/\s+/g, ' ').trim();
   return singleLineText ? { kind: 'label', color, points: [center], text: singleLineText } : null;
+}
+
+/** An item from another client can lack its size, and is then laid out as 4:3. */
+export function getItemSize({ widthPx, heightPx }: MediaItem): Size {
+  return widthPx && heightPx ? { width: widthPx, height: heightPx } : { width: 1024, height: 768 };
 }

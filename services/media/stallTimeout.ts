@@ -10,7 +10,10 @@ export async function runWithStallTimeout<Result>(
   clock: DeviceClock,
   timeoutMs: number,
   parentSignal: AbortSignal,
-  transfer: (signal: AbortSignal, restartTimer: (nextTimeoutMs?: number) => void) => Promise<Result>,
+  transfer: (
+    signal: AbortSignal,
+    restartTimer: (nextTimeoutMs?: number) => void,
+  ) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();

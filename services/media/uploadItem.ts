@@ -57,19 +57,24 @@ async function postRequestBody(
   const { data } = await api.runTransfer(
     '/media',
     ({ url, headers, signal: requestSignal }) =>
-      runWithStallTimeout(platform.clock, REQUEST_TIMEOUT_MS, requestSignal, async (signal, restartTimer) => {
-        const response = await platform.media.uploadFile({
-          url,
-          headers: { ...headers, 'Content-Type': `multipart/form-data; boundary=${boundary}` },
-          body,
-          signal,
-          onProgress(sentBytes) {
-            restartTimer(sentBytes < body.sizeBytes ? REQUEST_TIMEOUT_MS : RESPONSE_TIMEOUT_MS);
-            options.onProgress?.(sentBytes / body.sizeBytes);
-          },
-        });
-        return toTransferResponse(response.status, response.headers, () => response.bodyText);
-      }),
+      runWithStallTimeout(
+        platform.clock,
+        REQUEST_TIMEOUT_MS,
+        requestSignal,
+        async (signal, restartTimer) => {
+          const response = await platform.media.uploadFile({
+            url,
+            headers: { ...headers, 'Content-Type': `multipart/form-data; boundary=${boundary}` },
+            body,
+            signal,
+            onProgress(sentBytes) {
+              restartTimer(sentBytes < body.sizeBytes ? REQUEST_TIMEOUT_MS : RESPONSE_TIMEOUT_MS);
+              options.onProgress?.(sentBytes / body.sizeBytes);
+            },
+          });
+          return toTransferResponse(response.status, response.headers, () => response.bodyText);
+        },
+      ),
     { signal: options.signal },
   );
   return data as MediaItem;
