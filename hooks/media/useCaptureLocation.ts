@@ -28,7 +28,7 @@ export function useCaptureLocation(isCameraOpen: boolean): CaptureLocation {
   const nowMs = useNow(REFRESH_INTERVAL_MS);
   const { data: trackedFix = null } = useQuery({
     queryKey: ['captureTrackedFix'],
-    queryFn: () => tracking.getLatestFix(),
+    queryFn: () => tracking.getLastFix(),
     refetchInterval: REFRESH_INTERVAL_MS,
     gcTime: 0,
   });

@@ -4,7 +4,9 @@ import (
 	"bufio"
 	"errors"
 	"io"
+	"mime/multipart"
 	"net/http"
+	"os"
 	"slices"
 	"strings"
 
@@ -16,11 +18,6 @@ import (
 
 const (
 	bytesPerMB = 1 << 20
-
-	// MaxMetadataBytes limits the metadata part of an upload.
-	MaxMetadataBytes = 2 * bytesPerMB
-	// MaxRequestBytes limits a whole upload: its largest parts and their multipart framing.
-	MaxRequestBytes = 104 * bytesPerMB
 
 	// signatureBytes is how much of a file mimetype examines.
 	signatureBytes = 3072
@@ -35,6 +32,7 @@ type contentRule struct {
 
 var (
 	imageContentTypes = []string{"image/jpeg", "image/png"}
+	metadataRule      = contentRule{name: "metadata", maxMB: 2}
 	thumbnailRule     = contentRule{name: "thumbnail", maxMB: 1, contentTypes: imageContentTypes}
 	fileRules         = map[api.MediaType]contentRule{
 		api.MediaTypePhoto: {name: "photo file", maxMB: 15, contentTypes: imageContentTypes},
@@ -42,7 +40,7 @@ var (
 	}
 )
 
-// limitedPart reads one part of an upload. Its errors are refusals, since the client causes them.
+// limitedPart reads one part of an upload. It fails as soon as the part is over its limit.
 type limitedPart struct {
 	source    io.Reader
 	rule      contentRule
@@ -56,7 +54,7 @@ func (p *limitedPart) Read(buffer []byte) (int, error) {
 		return 0, problem.New(api.ProblemCodePayloadTooLarge, "%s must be at most %d MB (%d bytes)", p.rule.name, p.rule.maxMB, maxBytes)
 	}
 	if err != nil && !errors.Is(err, io.EOF) {
-		return byteCount, NewReadProblem(err)
+		return byteCount, classifyReadError(err)
 	}
 	return byteCount, err
 }
@@ -74,10 +72,22 @@ func detectContentType(content *bufio.Reader, rule contentRule) (string, error) 
 	return contentType, nil
 }
 
-// NewReadProblem returns the refusal for an upload whose body is malformed, incomplete or too large.
-func NewReadProblem(err error) error {
-	if tooLarge, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return problem.New(api.ProblemCodePayloadTooLarge, "request body must be at most %d bytes", tooLarge.Limit)
+// ReadMetadataPart returns the first part of an upload.
+func ReadMetadataPart(parts *multipart.Reader) ([]byte, error) {
+	part, err := parts.NextPart()
+	if err != nil {
+		return nil, classifyReadError(err)
+	}
+	if part.FormName() != "metadata" {
+		return nil, problem.Invalid("metadata", "must be the first part; got part %.40q", part.FormName())
+	}
+	return io.ReadAll(&limitedPart{source: part, rule: metadataRule})
+}
+
+// classifyReadError leaves an oversized or stalled body to package httpapi, and refuses any other.
+func classifyReadError(err error) error {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge || errors.Is(err, os.ErrDeadlineExceeded) {
+		return err
 	}
 	return problem.Invalid("body", "must be complete multipart/form-data with the parts metadata, optional thumbnail, and file")
 }

@@ -73,19 +73,19 @@ func (s *Service) ListItems(ctx context.Context, caller core.Caller, cursor *str
 		rows = rows[:pageSize]
 		page.NextCursor = new(strconv.FormatInt(rows[pageSize-1].Sequence, 10))
 	}
-	page.Items, err = s.ListItemsByID(ctx, s.Queries, caller.AgencyID, getIDs(rows))
+	page.Items, err = s.ListMediaByID(ctx, s.Queries, caller.AgencyID, getIDs(rows))
 	return page, err
 }
 
-// ListPins returns the items with a position that the caller may see, uploaded in the last 24 hours.
-func (s *Service) ListPins(ctx context.Context, queries *store.Queries, caller core.Caller) ([]api.MediaItem, error) {
+// ListSnapshotPins returns the items with a position that the caller may see, uploaded in the last 24 hours.
+func (s *Service) ListSnapshotPins(ctx context.Context, queries *store.Queries, caller core.Caller) ([]api.MediaItem, error) {
 	filter := newVisibilityFilter(caller, maxPinCount)
 	filter.PinnedSince = new(s.Clock.Now().Add(-pinLifetime))
 	rows, err := queries.ListVisibleMediaIDs(ctx, filter)
 	if err != nil {
 		return nil, fmt.Errorf("list media pins: %w", err)
 	}
-	return s.ListItemsByID(ctx, queries, caller.AgencyID, getIDs(rows))
+	return s.ListMediaByID(ctx, queries, caller.AgencyID, getIDs(rows))
 }
 
 func newVisibilityFilter(caller core.Caller, rowLimit int32) store.ListVisibleMediaIDsParams {
@@ -106,8 +106,8 @@ func getIDs(rows []store.ListVisibleMediaIDsRow) []uuid.UUID {
 	return ids
 }
 
-// ListItemsByID returns the agency's items with the given ids. It does not check who may see them.
-func (s *Service) ListItemsByID(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, ids []uuid.UUID) ([]api.MediaItem, error) {
+// ListMediaByID returns the agency's items with the given ids. It does not check who may see them.
+func (s *Service) ListMediaByID(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, ids []uuid.UUID) ([]api.MediaItem, error) {
 	rows, err := queries.ListMediaItemsByID(ctx, store.ListMediaItemsByIDParams{AgencyID: agencyID, Ids: ids})
 	if err != nil {
 		return nil, fmt.Errorf("list media items: %w", err)

@@ -96,11 +96,14 @@ func (s *Service) storeParts(ctx context.Context, attempt *upload, parts *multip
 			return problem.Invalid("file", "is required")
 		}
 		if err != nil {
-			return NewReadProblem(err)
+			return classifyReadError(err)
 		}
 		if part.FormName() == "file" {
 			attempt.file, err = s.storePart(ctx, attempt, getFileKey(attempt.id), fileRules[attempt.metadata.Type], part)
-			return err
+			if err != nil {
+				return err
+			}
+			return requireNoMoreParts(parts)
 		}
 		if part.FormName() != "thumbnail" || attempt.thumbnailContentType != nil {
 			return problem.Invalid("body", "must have the parts metadata, optional thumbnail, and file, in that order; got part %.40q", part.FormName())
@@ -111,6 +114,17 @@ func (s *Service) storeParts(ctx context.Context, attempt *upload, parts *multip
 		}
 		attempt.thumbnailContentType = &thumbnail.contentType
 	}
+}
+
+func requireNoMoreParts(parts *multipart.Reader) error {
+	_, err := parts.NextPart()
+	if err == nil {
+		return problem.Invalid("file", "must be the last part")
+	}
+	if errors.Is(err, io.EOF) {
+		return nil
+	}
+	return classifyReadError(err)
 }
 
 func (s *Service) storePart(ctx context.Context, attempt *upload, key string, rule contentRule, part io.Reader) (storedPart, error) {
