@@ -2,7 +2,7 @@
 CREATE TABLE media_items (
     id uuid PRIMARY KEY,
     -- Orders the list of items.
-    sequence bigint GENERATED ALWAYS AS IDENTITY,
+    sequence bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
     agency_id uuid NOT NULL REFERENCES agencies,
     author_id uuid NOT NULL REFERENCES users,
     conversation_id uuid NOT NULL REFERENCES conversations,
