@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.{spec,check}.ts'];
 
 const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/*',

@@ -4,7 +4,6 @@ import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../../assets');
 const GRADIENT = `linear-gradient(135deg, ${gradients.capture.join(', ')})`;
 

@@ -1,7 +1,6 @@
 import type { LicenseStatus, LicenseType } from '@/services/api/schema';
 import path from 'node:path';
 
-
 import type { DevServer } from '../server/startDevServer';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -81,17 +80,20 @@ export async function createAgency(server: DevServer, agency: SeedAgency): Promi
   await server.runCli(`user import --agency ${agency.code}`, ROSTER_PATH);
 }
 
-/** Returns the new integration's key. */
+/** Creates HARBOR's integration of `kind`, or gives the existing one a new key. Returns the key. */
 export async function createIntegration(
   server: DevServer,
   kind: 'dispatch' | 'fleet',
   name = kind === 'dispatch' ? 'Dispatch' : 'Fleet',
 ): Promise<string> {
-  const output = await server.runCli(
-    `integration create --agency ${HARBOR_AGENCY.code} --kind ${kind} --json --name`,
-    name,
-  );
-  return (JSON.parse(output) as { key: string }).key;
+  const options = `--agency ${HARBOR_AGENCY.code} --json`;
+  const integrations = JSON.parse(await server.runCli(`integration list ${options}`)) as {
+    name: string;
+  }[];
+  const isExisting = integrations.some((integration) => integration.name === name);
+  const command = isExisting ? 'integration rotate-key' : `integration create --kind ${kind}`;
+  return (JSON.parse(await server.runCli(`${command} ${options} --name`, name)) as { key: string })
+    .key;
 }
 
 /** Creates each agency that is missing, so that a restart keeps what the developer has changed. */

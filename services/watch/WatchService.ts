@@ -138,8 +138,11 @@ export class WatchService {
 
   private async sendCurrentState(): Promise<void> {
     const { platform, session } = this.context;
-    if (session.isActive() && !this.store.getState().pairedWatch) return;
-    const state = session.isActive() ? await this.readSignedInState() : SIGNED_OUT_STATE;
+    const { status } = session.getState();
+    // Until storage has been read, the user may well be signed in: the watch keeps what it shows.
+    if (status === 'starting' || status === 'storageError') return;
+    if (status === 'active' && !this.store.getState().pairedWatch) return;
+    const state = status === 'active' ? await this.readSignedInState() : SIGNED_OUT_STATE;
     const stateJson = JSON.stringify(state);
     if (stateJson === this.sentStateJson) return;
     await platform.watchLink.sendState(state);
