@@ -9,8 +9,9 @@ const BACKGROUND_COLOR = '#0f172a';
 const APP_ID = process.env.READBACK_APP_ID || 'app.readback';
 const BUILD_NUMBER = process.env.READBACK_BUILD_NUMBER || '1';
 
-/** Libraries and Expo's template declare these. The system's media picker needs none of them. */
+/** Libraries and Expo's template declare these for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',

@@ -1,15 +1,11 @@
 import ts from 'typescript';
 
-import { listFiles, readText } from '@/dev/checks/project';
+import { findAll, listFiles, readText } from '@/dev/checks/project';
 
 const KOTLIN_MODULES = 'modules/readback/android/src/main/java/app/readback/modules';
 const SWIFT_MODULES = 'modules/readback/ios';
 const wearProtocol = readText('watch/wearos/src/main/java/app/readback/wear/WatchProtocol.kt');
 const watchOsProtocol = readText('watch/watchos/WatchProtocol.swift');
-
-function findAll(text: string, pattern: RegExp): string[] {
-  return [...new Set([...text.matchAll(pattern)].map((match) => match[1] ?? ''))].sort();
-}
 
 /** Returns the source text of a top-level TypeScript type, without comments. */
 function readType(file: string, name: string): string {

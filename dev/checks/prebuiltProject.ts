@@ -6,10 +6,6 @@ import { PROJECT_ROOT, readText, runCommand, runExpo } from './project';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'watch'];
 
-export function runPrebuild(directory: string): void {
-  runExpo(['prebuild', '--no-install'], directory, { NODE_ENV: 'production' });
-}
-
 export function writeBuildSettings(directory: string, settings: Record<string, string>): void {
   const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
   writeFileSync(path.join(directory, '.env.production.local'), lines.join(''));
@@ -23,7 +19,7 @@ export function createPrebuiltProject(settings: Record<string, string>): string 
   }
   symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(directory, 'node_modules'));
   writeBuildSettings(directory, settings);
-  runPrebuild(directory);
+  runExpo(['prebuild', '--no-install'], directory, { NODE_ENV: 'production' });
   return directory;
 }
 

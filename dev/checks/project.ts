@@ -16,6 +16,11 @@ export function readText(...pathSegments: string[]): string {
   return readFileSync(path.resolve(PROJECT_ROOT, ...pathSegments), 'utf8');
 }
 
+/** Returns the distinct values of the first group of `pattern`, sorted. */
+export function findAll(text: string, pattern: RegExp): string[] {
+  return [...new Set([...text.matchAll(pattern)].map((match) => match[1] ?? ''))].sort();
+}
+
 /** Runs a command with only PATH, HOME and `settings`, so that no build setting is inherited. */
 export function runCommand(
   [command = '', ...commandArguments]: string[],

@@ -13,6 +13,7 @@
   <uses-permission android:name="android.permission.health.READ_HEART_RATE" />
 
   <queries>
+    <package android:name="com.google.android.wearable.app" />
     <package android:name="com.google.android.wearable.healthservices" />
   </queries>
 
