@@ -25,6 +25,10 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@sentry/react-native', () => ({}));
+jest.mock('expo-battery', () => ({
+  ...jest.requireActual('expo-battery'),
+  addBatteryStateListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('expo-location');
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => null,
