@@ -49,6 +49,10 @@ func (s *Service) storeMessages(ctx context.Context, tx *eventlog.Tx, drafts []d
 			outcomes[index].Err = problem.NotFound("conversation", draft.conversationID)
 			continue
 		}
+		if isUnlisted(conversation, tx.Now) {
+			// The message lists the channel again, and a phone whose snapshot left it out needs it first.
+			EmitConversationUpdated(tx, conversation.ID)
+		}
 		conversation.LastSequence++
 		row, err := s.buildMessageRow(tx, draft, conversation)
 		if err != nil {
@@ -60,6 +64,11 @@ func (s *Service) storeMessages(ctx context.Context, tx *eventlog.Tx, drafts []d
 		tx.Emit(eventlog.MessageCreated, draft.id, eventlog.Audience{ConversationID: &conversation.ID})
 	}
 	return outcomes, insertMessages(ctx, tx, rows)
+}
+
+func isUnlisted(conversation *membership, now time.Time) bool {
+	hasRecentMessage := conversation.LastMessageAt != nil && now.Sub(*conversation.LastMessageAt) < endedIncidentVisibility
+	return conversation.HasIncidentEnded && !hasRecentMessage
 }
 
 func loadDraftTargets(ctx context.Context, tx *eventlog.Tx, drafts []draft) (isStored map[uuid.UUID]bool, conversations map[uuid.UUID]*membership, err error) {

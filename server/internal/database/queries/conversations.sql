@@ -36,7 +36,7 @@ RETURNING user_id;
 SELECT EXISTS (SELECT FROM conversation_members WHERE conversation_id = @conversation_id AND user_id = @user_id);
 
 -- name: ListConversationMemberships :many
-SELECT id, last_sequence,
+SELECT id, last_sequence, last_message_at, has_incident_ended,
     ARRAY(SELECT user_id FROM conversation_members WHERE conversation_id = conversations.id)::uuid[] AS member_ids
 FROM conversations
 WHERE agency_id = @agency_id AND id = ANY (@ids::uuid[]);
