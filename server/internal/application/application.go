@@ -34,7 +34,8 @@ import (
 
 // EncryptedColumns lists every column that key rotation re-encrypts.
 var EncryptedColumns = slices.Concat(
-	mail.EncryptedColumns, messaging.EncryptedColumns, incident.EncryptedColumns, webhook.EncryptedColumns, media.EncryptedColumns,
+	mail.EncryptedColumns, messaging.EncryptedColumns, integration.EncryptedColumns,
+	incident.EncryptedColumns, webhook.EncryptedColumns, media.EncryptedColumns,
 )
 
 // Options replaces the defaults of Open.

@@ -9,6 +9,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -66,6 +67,10 @@ func writeProblem(c *gin.Context, err error) {
 	}
 	if status == http.StatusUnauthorized {
 		c.Header("WWW-Authenticate", "Bearer")
+		if strings.HasPrefix(c.FullPath(), "/integrations/") {
+			// Some senders add their Basic credentials only after this challenge.
+			c.Writer.Header().Add("WWW-Authenticate", `Basic realm="Readback"`)
+		}
 	}
 	c.Header("Content-Type", "application/problem+json")
 	c.JSON(status, body)
@@ -91,7 +96,7 @@ func isTemporaryFailure(err error) bool {
 	}
 	if postgresErr, isPostgresErr := errors.AsType[*pgconn.PgError](err); isPostgresErr {
 		// SQLSTATE classes: connection, rollback, resources, operator intervention; and a read-only standby.
-		return strings.Contains("08 40 53 57", postgresErr.Code[:2]) || postgresErr.Code == "25006"
+		return slices.Contains([]string{"08", "40", "53", "57"}, postgresErr.Code[:2]) || postgresErr.Code == "25006"
 	}
 	_, isNetworkErr := errors.AsType[net.Error](err)
 	return isNetworkErr || pgconn.SafeToRetry(err) || errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled)

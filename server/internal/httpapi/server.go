@@ -55,7 +55,6 @@ type Services struct {
 
 // Server implements api.StrictServerInterface.
 type Server struct {
-	api.StrictServerInterface
 	Services
 	limits           config.Limits
 	callerLimiter    *rateLimiter
@@ -96,7 +95,7 @@ func NewHandler(services Services, settings config.Config, metrics prometheus.Re
 		HandlerErrorFunc:         writeProblem,
 		ResponseErrorHandlerFunc: writeProblem,
 	})
-	api.RegisterHandlersWithOptions(engine.Group("", s.guardOperations(operations)), strictHandler, api.GinServerOptions{
+	api.RegisterHandlersWithOptions(engine.Group("", s.recordIntegrationError, s.guardOperations(operations)), strictHandler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeBindingProblem(c, err) },
 	})
 
