@@ -1,13 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { usePlatform, useServices } from '@/contexts/AppContext';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useNow } from '@/hooks/useNow';
+import { hasLocationAccess } from '@/services/device/DeviceStatusService';
 import { selectCapturePosition } from '@/services/media/pinRule';
 import type { CaptureOrigin, CapturePosition } from '@/services/media/types';
-import { canReadLocation } from '@/services/positions/OwnPositionService';
 import { SECOND_MS } from '@/services/time/durations';
+import { FIXES_TOPIC } from '@/services/tracking/FixRecorder';
 
 const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -22,15 +23,15 @@ export interface CaptureLocation {
 
 /** Reads the phone's position while the camera is open, whether or not tracking is on. */
 export function useCaptureLocation(isCameraOpen: boolean): CaptureLocation {
-  const { clock, ownPosition, tasks, tracking } = useServices();
+  const { clock, device, ownPosition, tasks, tracking } = useServices();
   const { systemSettings } = usePlatform();
-  const { permission, reading } = useStore(ownPosition.store);
+  const permission = useStore(device.store, (status) => status.locationPermission);
+  const reading = useStore(ownPosition.store, (state) => state.reading);
   const nowMs = useNow(REFRESH_INTERVAL_MS);
-  const { data: trackedFix = null } = useQuery({
-    queryKey: ['captureTrackedFix'],
-    queryFn: () => tracking.getLastFix(),
-    refetchInterval: REFRESH_INTERVAL_MS,
-    gcTime: 0,
+  const { data: trackedFix = null } = useDatabaseQuery({
+    queryKey: ['captureLastFix'],
+    topics: [FIXES_TOPIC],
+    read: () => tracking.getLastFix(),
   });
 
   useEffect(
@@ -39,13 +40,14 @@ export function useCaptureLocation(isCameraOpen: boolean): CaptureLocation {
   );
 
   function getAccess(): CaptureLocation['access'] {
-    if (!permission || canReadLocation(permission)) return 'available';
+    if (!permission || (permission.isServiceEnabled && hasLocationAccess(permission)))
+      return 'available';
     return permission.isServiceEnabled && permission.canAskAgain ? 'askable' : 'blocked';
   }
 
   function grantAccess(): void {
     void tasks.run('media.grantLocation', () => {
-      if (getAccess() === 'askable') return ownPosition.requestPermission();
+      if (getAccess() === 'askable') return device.requestForegroundLocation();
       return permission?.isServiceEnabled
         ? systemSettings.openAppSettings()
         : systemSettings.openLocationSettings();

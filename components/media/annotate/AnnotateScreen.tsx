@@ -1,15 +1,16 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { Banner } from '@/components/ui';
-import { annotationColors, sizes, spacing } from '@/constants/theme';
+import { annotationColors, spacing } from '@/constants/theme';
 import { useViews } from '@/contexts/AppContext';
 import { useDraftExit } from '@/hooks/media/useDraftExit';
 import { usePlayback } from '@/hooks/media/usePlayback';
 import { useShareDraft } from '@/hooks/media/useShareDraft';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { AnnotationPoint, AnnotationShape } from '@/services/api/schema';
 import { createLabelShape } from '@/services/media/annotationShapes';
 import { MAX_SHAPE_COUNT } from '@/services/media/limits';
@@ -41,7 +42,7 @@ export function AnnotateScreen({
 }: AnnotateScreenProps): ReactElement {
   const { PhotoFlattener, VideoPlayer } = useViews();
   const goBack = useGoBack();
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const isCompact = useIsCompact();
   const [tool, setTool] = useState<AnnotationShape['kind']>('arrow');
   const [color, setColor] = useState<string>(annotationColors.yellow);
   const [shapes, setShapes] = useState<AnnotationShape[]>([]);

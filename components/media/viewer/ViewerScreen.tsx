@@ -1,9 +1,9 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, Button, EmptyState, ErrorState, IconButton, Skeleton } from '@/components/ui';
 import { fontScaleLimits, radii, spacing } from '@/constants/theme';
+import { useShowOnMap } from '@/hooks/map/useShowOnMap';
 import { useMediaItem } from '@/hooks/media/useMediaItem';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -101,13 +101,11 @@ function Author({ item: { authorName, capturedAt } }: { item: MediaItem }): Reac
 }
 
 function Details({ item }: { item: MediaItem }): ReactElement {
-  const router = useRouter();
-  const showOnMap = (): void =>
-    router.dismissTo({ pathname: '/map', params: { focusKind: 'media', focusId: item.id } });
+  const showOnMap = useShowOnMap();
   return (
     <View style={styles.details}>
       {!!item.caption && (
-        <ScrollView tabIndex={0} style={styles.caption}>
+        <ScrollView style={styles.caption}>
           <AppText selectable>{item.caption}</AppText>
         </ScrollView>
       )}
@@ -119,7 +117,7 @@ function Details({ item }: { item: MediaItem }): ReactElement {
           </AppText>
         </View>
       ) : (
-        <Button label="Show on map" icon="map" onPress={showOnMap} />
+        <Button label="Show on map" icon="map" onPress={() => showOnMap('media', item.id)} />
       )}
     </View>
   );
