@@ -1,6 +1,6 @@
 import { hasErrorCode } from '../api/ApiError';
-import type { Message } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { Transaction } from '../database/Transaction';
 import { RetryingTask } from '../support/RetryingTask';
 import { isMemberOf, selectUnknownConversationIds, storeConversations } from './conversationStore';
 import { MESSAGE_PAGE_SIZE } from './MessageReader';
@@ -26,8 +26,8 @@ export class HistoryLoader {
     this.task.requestRun();
   }
 
-  /** Stores one page and returns it, newest first. */
-  async loadPage(conversationId: string, beforeSequence?: number): Promise<Message[]> {
+  /** Without `beforeSequence` it loads the newest page. */
+  async loadPage(conversationId: string, beforeSequence?: number): Promise<void> {
     const { api, database, session } = this.context;
     const { items } = await api.get('/conversations/{id}/messages', {
       path: { id: conversationId },
@@ -37,38 +37,34 @@ export class HistoryLoader {
       if (await isMemberOf(transaction, conversationId)) {
         await storeMessages(transaction, session.getUser().id, items, 'response');
         await this.outbox.removeConfirmedItems(transaction, items);
+        await this.recordProgress(transaction, conversationId, items[0]?.sequence ?? 0);
       }
     });
-    return items;
+  }
+
+  private async recordProgress(transaction: Transaction, conversationId: string, deliveredSequence: number): Promise<void> {
+    await transaction.runStatement(
+      'UPDATE conversations SET missing_history_sequence = 0 WHERE id = ? AND missing_history_sequence <= ?',
+      [conversationId, deliveredSequence],
+    );
+    await advanceProgress(transaction, [{ conversationId, deliveredSequence, readSequence: 0 }]);
+    await this.visibleConversation.markRead(transaction);
   }
 
   private async loadFirstPages(): Promise<number> {
     await this.loadUnknownConversations();
     const conversations = await this.context.database.selectRows<{ id: string }>(
-      'SELECT id FROM conversations WHERE needs_history ORDER BY last_message_at DESC',
+      'SELECT id FROM conversations WHERE missing_history_sequence > 0 ORDER BY last_message_at DESC',
     );
     for (const { id } of conversations) {
-      await this.loadFirstPage(id);
+      await this.loadPage(id).catch((error: unknown) => {
+        // The user has left meanwhile, and the event that says so is on the way.
+        if (!hasErrorCode(error, 'not_found')) {
+          throw error;
+        }
+      });
     }
     return 0;
-  }
-
-  private async loadFirstPage(conversationId: string): Promise<void> {
-    const [newestMessage] = await this.loadPage(conversationId).catch((error: unknown) => {
-      // The user has left meanwhile, and the event that says so is on the way.
-      if (hasErrorCode(error, 'not_found')) {
-        return [];
-      }
-      throw error;
-    });
-    const deliveredSequence = newestMessage?.sequence ?? 0;
-    await this.context.database.runTransaction(async (transaction) => {
-      await transaction.runStatement('UPDATE conversations SET needs_history = 0 WHERE id = ?', [
-        conversationId,
-      ]);
-      await advanceProgress(transaction, [{ conversationId, deliveredSequence, readSequence: 0 }]);
-      await this.visibleConversation.markRead(transaction);
-    });
   }
 
   /** A snapshot leaves out the channel of a long-ended incident, which can still get a message. */

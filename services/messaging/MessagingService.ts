@@ -95,8 +95,8 @@ export class MessagingService {
   }
 
   /** Fills the gap below a page, given its `nextBeforeSequence`. Rejects with `ApiError`. */
-  async loadHistory(conversationId: string, beforeSequence?: number): Promise<void> {
-    await this.history.loadPage(conversationId, beforeSequence);
+  loadHistory(conversationId: string, beforeSequence?: number): Promise<void> {
+    return this.history.loadPage(conversationId, beforeSequence);
   }
 
   getMessage(messageId: string): Promise<MessageView | null> {

@@ -26,7 +26,7 @@ export async function storeConversations(
       json: JSON.stringify({ kind, teamId, incidentId, title, memberIds }),
       last_message_at: state.lastMessageAt,
       is_member: 1,
-      needs_history: Number(state.lastSequence > 0),
+      missing_history_sequence: state.lastSequence,
     }),
   );
   await transaction.insertRows(
@@ -34,7 +34,8 @@ export async function storeConversations(
     rows,
     `ON CONFLICT (id) DO UPDATE SET
        json = excluded.json, last_message_at = excluded.last_message_at, is_member = 1,
-       needs_history = iif(is_member, needs_history, excluded.needs_history)`,
+       missing_history_sequence =
+         iif(is_member, missing_history_sequence, excluded.missing_history_sequence)`,
   );
   const conversationIds = conversations.map(({ id }) => id);
   await deleteReceiptsOfFormerMembers(transaction, conversationIds);
@@ -61,8 +62,8 @@ export async function storeSnapshotCounts(
 }
 
 const RESET_CONVERSATIONS = `UPDATE conversations
-  SET is_member = 0, needs_history = 0, last_message_at = NULL, delivered_sequence = 0,
-      read_sequence = 0, snapshot_sequence = 0, snapshot_unread_count = 0`;
+  SET is_member = 0, missing_history_sequence = 0, last_message_at = NULL,
+      delivered_sequence = 0, read_sequence = 0, snapshot_sequence = 0, snapshot_unread_count = 0`;
 
 /** Deletes the content, and leaves the row for `deleteFormerConversations`. */
 export async function leaveConversation(

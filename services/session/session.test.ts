@@ -1,8 +1,10 @@
 import { flushPromises } from '@/dev/fakes/clock';
-import { createProblemResponse, type ServerResponse } from '@/dev/inMemoryServer/http';
+import { createJsonResponse, createProblemResponse, type ServerResponse } from '@/dev/inMemoryServer/http';
+import { createDefaultTrackingConfig } from '@/dev/inMemoryServer/routes';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
+import type { Fix, FixBatchRequest } from '../api/schema';
 import { MINUTE_MS } from '../time/durations';
 import { SESSION_NOTIFICATION_ID } from './LifecycleRunner';
 import { SessionEndedError } from './SessionEndedError';
@@ -114,9 +116,28 @@ describe('launch', () => {
   });
 });
 
-describe('a 401 with a draft and two queued messages', () => {
+describe('a 401 with a draft, two queued messages and ten fixes', () => {
+  let storedFixes: Fix[];
+
+  async function recordFixes(count: number): Promise<void> {
+    await phone.services.tracking.setEnabled(true);
+    for (let index = 0; index < count; index += 1) {
+      await agency.clock.advanceTime(MINUTE_MS);
+      const timestampMs = agency.clock.getTimeMs();
+      await phone.platform.location.setPosition({ lat: 47.6, lon: -122.3, accuracyM: 8, heading: null, timestampMs });
+    }
+  }
+
   beforeEach(async () => {
+    const trackingConfig = { ...createDefaultTrackingConfig(agency.dana), enabled: true, version: 1 };
+    storedFixes = [];
+    agency.server.setRoute('PUT /tracking-config', () => createJsonResponse(trackingConfig));
+    agency.server.setRoute<FixBatchRequest>('POST /fixes/batch', ({ body }) => {
+      storedFixes.push(...body.fixes);
+      return createJsonResponse({ acceptedCount: body.fixes.length, rejectedFixes: [], trackingConfig });
+    });
     await phone.setConnected(false);
+    await recordFixes(10);
     await phone.sendMessage(agency.channelId, 'Private m1');
     await phone.sendMessage(agency.channelId, 'Private m2');
     await phone.services.messaging.saveDraft(agency.channelId, DRAFT);
@@ -130,7 +151,7 @@ describe('a 401 with a draft and two queued messages', () => {
     expect(phone.services.session.getState()).toMatchObject({
       status: 'signedOut',
       reason: 'expired',
-      previousAccount: { displayName: 'Dana Whitfield', unsentCounts: { messages: 2 } },
+      previousAccount: { displayName: 'Dana Whitfield', unsentCounts: { messages: 2, fixes: 10 } },
     });
     expect(phone.platform.notifier.history).toMatchObject([{ id: SESSION_NOTIFICATION_ID }]);
   });
@@ -139,6 +160,7 @@ describe('a 401 with a draft and two queued messages', () => {
     expect(await phone.signIn(agency.dana)).toEqual({ status: 'signedIn' });
 
     expect(listServerBodies()).toEqual(['Private m1', 'Private m2']);
+    expect(storedFixes).toHaveLength(10);
     expect(await phone.services.messaging.getDraft(agency.channelId)).toEqual(DRAFT);
   });
 
@@ -146,7 +168,7 @@ describe('a 401 with a draft and two queued messages', () => {
     expect(await phone.signIn(agency.marcus)).toMatchObject({
       status: 'confirmationRequired',
       previousUserName: 'Dana Whitfield',
-      unsentCounts: { total: 2 },
+      unsentCounts: { messages: 2, fixes: 10 },
     });
 
     await phone.services.signIn.confirmAccountSwitch();
@@ -154,6 +176,7 @@ describe('a 401 with a draft and two queued messages', () => {
 
     expect(phone.services.session.getUser().id).toBe(agency.marcus.id);
     expect(listServerBodies()).toEqual([]);
+    expect(storedFixes).toEqual([]);
     expect(readDatabaseFile()).not.toContain('Private');
   });
 

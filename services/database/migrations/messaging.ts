@@ -4,7 +4,8 @@ export const messagingMigrations: readonly string[] = [
      json TEXT NOT NULL,
      last_message_at TEXT,
      is_member INTEGER NOT NULL,
-     needs_history INTEGER NOT NULL,
+     -- The newest sequence at the time of joining, until a page that reaches it is stored; then 0.
+     missing_history_sequence INTEGER NOT NULL,
      -- This phone's progress. The user's row in receipts holds what the server knows of it.
      delivered_sequence INTEGER NOT NULL DEFAULT 0,
      read_sequence INTEGER NOT NULL DEFAULT 0,
