@@ -4,6 +4,7 @@ import type {
   MessageRequest,
   ReceiptsRequest,
   Snapshot,
+  TrackingConfig,
   User,
 } from '@/services/api/schema';
 
@@ -86,20 +87,24 @@ function createSnapshot(server: InMemoryServer, user: User): Partial<Snapshot> {
     teams: [],
     conversations: server.messaging.listConversations(user),
     pendingAckMessages: server.messaging.listPendingAckMessages(user),
-    trackingConfig: {
-      userId: user.id,
-      enabled: false,
-      intervalSec: 60,
-      lockedByConsole: false,
-      updatedBy: user.id,
-      updatedAt: new Date(0).toISOString(),
-      version: 0,
-      appliedVersion: 0,
-    },
+    trackingConfig: createDefaultTrackingConfig(user),
     incidents: [],
     mediaPins: [],
     hrSettings: { userId: user.id, enabled: false, highBpm: 160, lowBpm: 45 },
     hrAlerts: [],
     ...server.getSnapshotFields(user),
+  };
+}
+
+export function createDefaultTrackingConfig(user: User): TrackingConfig {
+  return {
+    userId: user.id,
+    enabled: false,
+    intervalSec: 60,
+    lockedByConsole: false,
+    updatedBy: user.id,
+    updatedAt: new Date(0).toISOString(),
+    version: 0,
+    appliedVersion: 0,
   };
 }

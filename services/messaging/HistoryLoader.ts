@@ -42,7 +42,11 @@ export class HistoryLoader {
     });
   }
 
-  private async recordProgress(transaction: Transaction, conversationId: string, deliveredSequence: number): Promise<void> {
+  private async recordProgress(
+    transaction: Transaction,
+    conversationId: string,
+    deliveredSequence: number,
+  ): Promise<void> {
     await transaction.runStatement(
       'UPDATE conversations SET missing_history_sequence = 0 WHERE id = ? AND missing_history_sequence <= ?',
       [conversationId, deliveredSequence],

@@ -1,5 +1,9 @@
 import { flushPromises } from '@/dev/fakes/clock';
-import { createJsonResponse, createProblemResponse, type ServerResponse } from '@/dev/inMemoryServer/http';
+import {
+  createJsonResponse,
+  createProblemResponse,
+  type ServerResponse,
+} from '@/dev/inMemoryServer/http';
 import { createDefaultTrackingConfig } from '@/dev/inMemoryServer/routes';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
@@ -124,17 +128,31 @@ describe('a 401 with a draft, two queued messages and ten fixes', () => {
     for (let index = 0; index < count; index += 1) {
       await agency.clock.advanceTime(MINUTE_MS);
       const timestampMs = agency.clock.getTimeMs();
-      await phone.platform.location.setPosition({ lat: 47.6, lon: -122.3, accuracyM: 8, heading: null, timestampMs });
+      await phone.platform.location.setPosition({
+        lat: 47.6,
+        lon: -122.3,
+        accuracyM: 8,
+        heading: null,
+        timestampMs,
+      });
     }
   }
 
   beforeEach(async () => {
-    const trackingConfig = { ...createDefaultTrackingConfig(agency.dana), enabled: true, version: 1 };
+    const trackingConfig = {
+      ...createDefaultTrackingConfig(agency.dana),
+      enabled: true,
+      version: 1,
+    };
     storedFixes = [];
     agency.server.setRoute('PUT /tracking-config', () => createJsonResponse(trackingConfig));
     agency.server.setRoute<FixBatchRequest>('POST /fixes/batch', ({ body }) => {
       storedFixes.push(...body.fixes);
-      return createJsonResponse({ acceptedCount: body.fixes.length, rejectedFixes: [], trackingConfig });
+      return createJsonResponse({
+        acceptedCount: body.fixes.length,
+        rejectedFixes: [],
+        trackingConfig,
+      });
     });
     await phone.setConnected(false);
     await recordFixes(10);
