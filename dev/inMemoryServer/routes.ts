@@ -32,6 +32,7 @@ export function addDefaultRoutes(server: InMemoryServer): void {
   server.setRoute('GET /tracking-states', () => EMPTY_LIST);
   server.setRoute('GET /media', () => EMPTY_LIST);
   server.setRoute('GET /vehicles', () => EMPTY_LIST);
+  server.setRoute('GET /media', () => EMPTY_LIST);
   server.setRoute('POST /tracking-config/applied', () => NO_CONTENT);
   addMessagingRoutes(server);
 }
