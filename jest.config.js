@@ -20,7 +20,8 @@ module.exports = {
         '<rootDir>/{components,constants,contexts,hooks,modules,platform}/**/*.test.{ts,tsx}',
       ],
       setupFiles: ['<rootDir>/dev/testing/setUpReactNative.js'],
-      moduleNameMapper,
+      // The preset would resolve yaml, which the in-memory server uses, to its browser build.
+      moduleNameMapper: { ...moduleNameMapper, '^yaml$': require.resolve('yaml') },
       modulePathIgnorePatterns,
     },
   ],
