@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { Prompts } from '@/components/status/Prompts';
 import { colors } from '@/constants/theme';
 import { useSessionState } from '@/hooks/session/useSession';
 
@@ -40,6 +41,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="code-entry" />
         </Stack.Protected>
       </Stack>
+      {status === 'active' && <Prompts />}
     </ThemeProvider>
   );
 }

@@ -13,6 +13,8 @@ import {
 } from '@/constants/theme';
 import { useAccount } from '@/hooks/session/useSession';
 
+import { TrackingPill } from './TrackingPill';
+
 interface TabHeaderProps {
   gradient: GradientName;
   title: string;
@@ -24,6 +26,7 @@ export function TabHeader({ gradient, title, children }: TabHeaderProps): ReactE
   const router = useRouter();
   const account = useAccount();
   const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const openSettings = (): void => router.navigate('/settings');
   return (
     <GradientHeader gradient={gradient}>
       <View style={styles.row}>
@@ -47,11 +50,12 @@ export function TabHeader({ gradient, title, children }: TabHeaderProps): ReactE
             {title}
           </AppText>
         </View>
+        <TrackingPill onPress={openSettings} />
         <IconButton
           icon="settings-sharp"
           label="Settings"
           variant="header"
-          onPress={() => router.navigate('/settings')}
+          onPress={openSettings}
         />
       </View>
       {children}
