@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { Image, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText, Banner, Button, CenteredPage, TextField } from '@/components/ui';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/contexts/AppContext';
 import { useSessionState } from '@/hooks/session/useSession';
 import type { SignInAddress } from '@/services/session/SignInService';
@@ -100,7 +101,7 @@ export function SignInScreen(): ReactElement {
 }
 
 function Brand(): ReactElement {
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const isCompact = useIsCompact();
   const logoSize = isCompact ? 60 : 88;
   return (
     <View style={[styles.brand, !isCompact && styles.roomyBrand]}>

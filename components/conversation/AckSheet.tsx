@@ -13,7 +13,6 @@ import {
   SkeletonList,
 } from '@/components/ui';
 import { spacing, tones } from '@/constants/theme';
-import { useShowOnMap } from '@/hooks/map/useShowOnMap';
 import { useAckDetails } from '@/hooks/messaging/useAcks';
 import { useMemberLocations } from '@/hooks/positions/useMemberLocations';
 import { useAccount } from '@/hooks/session/useSession';
@@ -41,15 +40,9 @@ export function AckSheet({ message: initialMessage, onClose }: AckSheetProps): R
   const details = useAckDetails(initialMessage);
   const ownUserId = useAccount()?.user.id;
   const getLocation = useMemberLocations();
-  const showOnMap = useShowOnMap();
   const message = details.data?.message ?? initialMessage;
   const recipients = details.data?.recipients ?? [];
   const waiting = recipients.filter(({ ack }) => ack === null);
-
-  function locateMember(userId: string): void {
-    onClose();
-    showOnMap('member', userId);
-  }
 
   function renderRecipient(recipient: RecipientAckDetail): ReactElement {
     const { userId } = recipient;
@@ -58,7 +51,7 @@ export function AckSheet({ message: initialMessage, onClose }: AckSheetProps): R
         key={userId}
         recipient={recipient}
         location={userId === ownUserId ? null : getLocation(userId)}
-        onLocate={() => locateMember(userId)}
+        onLocate={onClose}
       />
     );
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AppText, Avatar, Icon, IconButton, Row } from '@/components/ui';
+import { LocateButton } from '@/components/map/LocateButton';
+import { AppText, Avatar, Icon, Row } from '@/components/ui';
 import { colors, tones } from '@/constants/theme';
 import type { MemberLocation } from '@/hooks/positions/useMemberLocations';
 import { formatTime } from '@/services/format';
@@ -21,7 +22,7 @@ interface RecipientRowProps {
 }
 
 export function RecipientRow({ recipient, location, onLocate }: RecipientRowProps): ReactElement {
-  const { user, state, ack } = recipient;
+  const { userId, user, state, ack } = recipient;
   const name = user?.displayName ?? 'Former teammate';
   const identity = { title: location ? name : `${name} (you)`, leading: <Avatar name={name} /> };
 
@@ -55,14 +56,7 @@ export function RecipientRow({ recipient, location, onLocate }: RecipientRowProp
         </>
       }
       trailing={
-        <IconButton
-          icon="locate"
-          label={`Locate ${name}`}
-          variant="tinted"
-          shape="square"
-          disabled={!location.canLocate}
-          onPress={onLocate}
-        />
+        <LocateButton userId={userId} name={name} canLocate={location.canLocate} onLocate={onLocate} />
       }
     />
   );

@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { AlertObstacleBanner } from '@/components/settings/AlertObstacleBanner';
 import { SetupOffer } from '@/components/settings/SetupOffer';
+import { LoadingState } from '@/components/status/LoadingState';
 import { StatusBanners } from '@/components/status/StatusBanners';
-import { AppText, Button, EmptyState, ErrorState, Screen, SkeletonList } from '@/components/ui';
+import { AppText, Button, EmptyState, Screen } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
 import { useConversations } from '@/hooks/messaging/useConversations';
 import { useHasSnapshot } from '@/hooks/useHasSnapshot';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import type { ConversationView } from '@/services/messaging/types';
@@ -95,21 +95,15 @@ function NoConversations({ onNewMessage }: { onNewMessage: () => void }): ReactE
   const { sync } = useServices();
   const query = useConversations();
   const hasSnapshot = useHasSnapshot();
-  const isOffline = useIsOffline();
 
-  if (query.isError) {
-    return <ErrorState title="Can’t show your messages" onRetry={() => void query.refetch()} />;
+  function retryLoading(): void {
+    sync.reconnectIfNeeded();
+    void query.refetch();
   }
-  if (!hasSnapshot && isOffline) {
-    return (
-      <ErrorState
-        title="Can’t load your messages"
-        message="This phone needs a connection to download them the first time."
-        onRetry={() => sync.reconnectIfNeeded()}
-      />
-    );
+
+  if (!hasSnapshot || !query.isSuccess) {
+    return <LoadingState subject="your messages" hasFailed={query.isError} onRetry={retryLoading} />;
   }
-  if (!hasSnapshot || query.isFetching) return <SkeletonList label="Loading messages" />;
   return (
     <EmptyState
       icon="chatbubbles"

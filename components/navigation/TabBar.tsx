@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Gradient, Icon, Touchable, type IconName } from '@/components/ui';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { usePlatform } from '@/contexts/AppContext';
 import { useMessagesBadge } from '@/hooks/messaging/useMessagesBadge';
 import { useTabBarOffset } from '@/hooks/useTabBarInset';
@@ -27,7 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const router = useRouter();
   const bottom = useTabBarOffset();
   const messagesBadge = useMessagesBadge();
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const isCompact = useIsCompact();
   const captureSize = (isCompact ? COMPACT_CAPTURE_SIZE : CAPTURE_SIZE) + 2 * HALO_WIDTH;
   const sideMargin = isCompact ? spacing.sm : spacing.lg;
 

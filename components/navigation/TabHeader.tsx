@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, GradientHeader, IconButton } from '@/components/ui';
 import {
   colors,
   fonts,
   fontScaleLimits,
-  sizes,
   spacing,
   type GradientName,
 } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useAccount } from '@/hooks/session/useSession';
 
 import { TrackingPill } from './TrackingPill';
@@ -25,7 +25,7 @@ interface TabHeaderProps {
 export function TabHeader({ gradient, title, children }: TabHeaderProps): ReactElement {
   const router = useRouter();
   const account = useAccount();
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const isCompact = useIsCompact();
   const openSettings = (): void => router.navigate('/settings');
   return (
     <GradientHeader gradient={gradient}>

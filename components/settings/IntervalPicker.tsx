@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, SegmentedControl } from '@/components/ui';
-import { sizes, spacing, tones } from '@/constants/theme';
+import { spacing, tones } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { IntervalSec } from '@/services/api/schema';
 import { formatInterval } from '@/services/format';
 import { INTERVALS_SEC } from '@/services/tracking/TrackingService';
@@ -20,7 +21,7 @@ export function IntervalPicker({
   intervalSec,
   ...controlProps
 }: IntervalPickerProps): ReactElement {
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const isCompact = useIsCompact();
   return (
     <View style={[styles.picker, isCompact && styles.compact]}>
       <SegmentedControl

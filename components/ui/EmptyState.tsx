@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, type Tone } from '@/constants/theme';
+import { colors, spacing, type Tone } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,7 +18,7 @@ interface HeroProps {
 
 /** A large icon over a centered title and explanation. */
 export function Hero({ icon, tone = 'info', title, message }: HeroProps): ReactElement {
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const isCompact = useIsCompact();
   return (
     <View style={styles.hero}>
       <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 108} shape="circle" />
