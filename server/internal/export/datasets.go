@@ -45,7 +45,7 @@ var datasets = []dataset{
 		WHERE agency_id = @agency_id AND history.recorded_at >= @from AND history.recorded_at < @to
 		ORDER BY vehicle_id, history.recorded_at`},
 	{name: "incidents", isPlaintextJSON: true, query: `
-		SELECT id, external_id AS "externalId", status, priority, is_exercise AS "isExercise", encrypted_details AS details,
+		SELECT id, external_id AS "externalId", status, priority, is_exercise AS "isExercise", details_ciphertext AS details,
 			(
 				SELECT coalesce(jsonb_agg(
 					jsonb_build_object('name', name, 'status', incident_units.status, 'changedAt', changed_at) ORDER BY unit_index

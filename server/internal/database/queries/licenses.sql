@@ -14,7 +14,7 @@ SELECT * FROM license_changes WHERE agency_id = $1 ORDER BY id DESC;
 
 -- name: ClaimDueLicenseNotices :many
 -- Records and returns the notices that are due and not yet recorded. A concurrent caller waits for
--- this transaction and gets none of them. Admins added after the expiry get no notice of it.
+-- this transaction and gets none of them.
 WITH claimed AS (
     INSERT INTO license_notices (user_id, expires_at, kind, created_at)
     SELECT users.id, licenses.expires_at,
@@ -22,9 +22,7 @@ WITH claimed AS (
         sqlc.arg(now)
     FROM licenses
     JOIN users ON users.agency_id = licenses.agency_id AND users.role = 'admin' AND users.is_active
-    WHERE licenses.status <> 'suspended'
-        AND (licenses.status = 'expired' OR licenses.expires_at <= sqlc.arg(warning_limit))
-        AND users.created_at <= greatest(licenses.expires_at, licenses.updated_at)
+    WHERE licenses.status = 'expired' OR licenses.expires_at <= sqlc.arg(warning_limit)
     ORDER BY users.id
     ON CONFLICT DO NOTHING
     RETURNING user_id, expires_at, kind
