@@ -86,7 +86,7 @@ func TestPollerListsTeammatesAndIncidentPeersOnceEach(t *testing.T) {
 	medic := f.agency.CreateUser(apitest.UserOptions{Unit: "Medic 3"})
 	f.agency.CreateResponder()
 	f.agency.CreateTeam("North", f.responder, teammate)
-	f.dispatchIncident(t, "Engine 7", "Medic 3")
+	f.agency.CreateIncident("Structure fire", "Engine 7", "Medic 3")
 	poll := f.startPoller(t)
 
 	sendFixes(f.responder, newFix(0))
@@ -103,4 +103,30 @@ func TestPollerDropsAViewerWhoLeftTheTeam(t *testing.T) {
 	sendFixes(f.responder, newFix(0))
 
 	assert.Equal(t, []uuid.UUID{f.responder.ID}, poll()[0].ViewerIDs)
+}
+
+func TestTeammateOnAnotherInstanceReceivesTheFixLive(t *testing.T) {
+	f := setUp(t)
+	teammate := f.agency.CreateResponder()
+	f.agency.CreateTeam("North", f.responder, teammate)
+	socket := teammate.SignInAgain(f.server.StartInstance()).OpenSocket()
+
+	sendFixes(f.responder, newFix(0))
+
+	assert.Equal(t, listPositions(teammate)[0], *socket.ReadFrame("positions").TrackingStates[0].Position)
+}
+
+func TestLivePositionsStopForAUserWhoLeftTheTeam(t *testing.T) {
+	f := setUp(t)
+	formerTeammate := f.agency.CreateResponder()
+	team := f.agency.CreateTeam("North", f.responder, formerTeammate)
+	socket := formerTeammate.OpenSocket()
+
+	team.SetMembers(f.responder)
+	sendFixes(f.responder, newFix(0))
+	sendFixes(formerTeammate, newFix(0))
+
+	states := socket.ReadFrame("positions").TrackingStates
+	require.Len(t, states, 1)
+	assert.Equal(t, formerTeammate.ID, states[0].UserID)
 }

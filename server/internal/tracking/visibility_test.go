@@ -63,7 +63,7 @@ func TestDeactivatedUserIsHidden(t *testing.T) {
 func TestUnitsOfAnIncidentSeeEachOtherUntilOneClears(t *testing.T) {
 	f := setUp(t)
 	medic := f.agency.CreateUser(apitest.UserOptions{Unit: "Medic 3"})
-	incidentID := f.dispatchIncident(t, "Engine 7", "Medic 3")
+	incidentID := f.agency.CreateIncident("Structure fire", "Engine 7", "Medic 3")
 	require.Contains(t, listVisibleUserIDs(medic), f.responder.ID)
 
 	f.server.Clock.Advance(time.Minute)
