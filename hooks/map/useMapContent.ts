@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useIncidents } from '@/hooks/incidents/useIncidents';
+import { useMediaPins } from '@/hooks/media/useMediaPins';
 import { useMembers, useVehicles } from '@/hooks/positions/usePositions';
 import { listMapItems, type MapItem } from '@/services/map/mapItems';
 
@@ -19,15 +20,16 @@ export function useMapContent(selection: MapSelection | null, nowMs: number): Ma
   const { members, hasFailed, retry } = useMembers(nowMs);
   const vehicles = useVehicles();
   const incidents = useIncidents();
+  const mediaPins = useMediaPins(selection?.kind === 'media' ? selection.id : undefined);
 
   const items = useMemo(
     () =>
       listMapItems(
-        { members: members ?? [], vehicles, incidents: incidents.data ?? [], mediaPins: [] },
+        { members: members ?? [], vehicles, incidents: incidents.data ?? [], mediaPins },
         selectedKey,
         nowMs,
       ),
-    [members, vehicles, incidents.data, selectedKey, nowMs],
+    [members, vehicles, incidents.data, mediaPins, selectedKey, nowMs],
   );
 
   return {

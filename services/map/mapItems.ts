@@ -1,18 +1,14 @@
 import type { MapCoordinate } from '@/platform/map';
-import type { Incident, LocationFix, MediaItem, Vehicle } from '@/services/api/schema';
+import type { Incident, LocationFix, Vehicle } from '@/services/api/schema';
 import { compareUrgency } from '@/services/incidents/grouping';
 import { getIncidentBounds, getIncidentCoordinate } from '@/services/incidents/location';
+import type { MediaPin } from '@/services/media/types';
 import { getVehicleFreshness } from '@/services/positions/freshness';
 import type { Member } from '@/services/positions/members';
 import { getCircleBounds } from '@/services/geo/region';
 
 export const MAP_LAYERS = ['member', 'vehicle', 'incident', 'media'] as const;
 export type MapLayer = (typeof MAP_LAYERS)[number];
-
-type MediaPin = Pick<
-  MediaItem,
-  'id' | 'type' | 'caption' | 'lat' | 'lon' | 'capturedAt' | 'authorName'
->;
 
 interface BaseItem extends MapCoordinate {
   id: string;
@@ -82,9 +78,8 @@ export function createIncidentItem(incident: Incident): MapItem | null {
   );
 }
 
-function createMediaItem(media: MediaPin): MapItem | null {
+function createMediaItem(media: MediaPin): MapItem {
   const { id, lat, lon } = media;
-  if (lat === null || lon === null) return null;
   return { kind: 'media', id, key: getItemKey('media', id), lat, lon, media };
 }
 
