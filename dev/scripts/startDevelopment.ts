@@ -68,17 +68,22 @@ async function startDevelopment(): Promise<void> {
 
   const mediaDirectory = path.join(BUILD_DIRECTORY, 'media');
   mkdirSync(mediaDirectory, { recursive: true });
+  let isSeeding = true;
   const server = await startDevServer({
     databaseUrl: DATABASE_URL,
     listenAddress: `:${SERVER_PORT}`,
     mediaDirectory,
     isTemporary: false,
-    onLogLine: (line) => console.log(line),
+    onLogLine(line) {
+      // The simulated teammates' codes are of no use to the developer.
+      if (!isSeeding || !line.startsWith('Sign-in code')) console.log(line);
+    },
   });
   const bundlers: ChildProcess[] = [];
   try {
     await seedAgencies(server);
     if (!process.argv.includes('--no-teammates')) await playTeammates(server);
+    isSeeding = false;
 
     const phoneServerUrl = `http://${findLanAddress()}:${SERVER_PORT}`;
     printInstructions(phoneServerUrl);

@@ -19,7 +19,7 @@ export async function dispatchCalls(server: DevServer, commander: ApiUser): Prom
   const key = await createIntegration(server, 'dispatch');
   const callNumber = Math.floor(Date.now() / 1000) % 100_000;
   const fire = offsetFromScene(240, 0);
-  const collision = offsetFromScene(150, -3400);
+  const collision = offsetFromScene(-420, -380);
   const pages = [
     `ID: M-${callNumber}\nCALL: Vehicle collision\nPRI: 2\nADDR: Route 9 at Mill Rd\nGPS: ${collision.lat}, ${collision.lon}\nUNIT: M12`,
     `ID: F-${callNumber}\nCALL: Structure fire\nPRI: 1\nADDR: 418 Pier St\nGPS: ${fire.lat}, ${fire.lon}\nUNIT: E7, BC1, L3\nINFO: Smoke from second floor, side C.`,

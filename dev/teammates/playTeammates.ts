@@ -26,8 +26,8 @@ export async function playTeammates(server: DevServer): Promise<void> {
     startWalking(okafor, 100, 100),
     startWalking(cho, -85, 0),
     startWalking(brandt, 170, 60),
-    startWalking(ward, 140, -3380),
-    startWalking(kato, 170, -3420),
+    startWalking(ward, -330, -330),
+    startWalking(kato, -470, -220),
     reportStaleFix(mehta),
   ]);
 
