@@ -1,0 +1,11 @@
+INSERT INTO watch_devices (user_id, agency_id, session_id, platform, has_hr_sensor, is_paired, last_seen_at)
+VALUES ('00000000-0000-4000-8000-000000000002', '00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000007', 'watchB', true, true, '2027-03-01T11:00:00Z');
+
+INSERT INTO hr_settings (user_id, agency_id, is_enabled, high_bpm, low_bpm, enabled_at)
+VALUES ('00000000-0000-4000-8000-000000000002', '00000000-0000-4000-8000-000000000001', false, 170, 45, '2027-03-01T11:00:00Z');
+
+INSERT INTO hr_samples (user_id, recorded_at, agency_id, bpm)
+VALUES ('00000000-0000-4000-8000-000000000002', '2027-03-01T11:00:00Z', '00000000-0000-4000-8000-000000000001', 171);
+
+INSERT INTO hr_alerts (id, agency_id, user_id, kind, bpm, raised_at)
+VALUES ('00000000-0000-4000-8000-000000000016', '00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002', 'high', 171, '2027-03-01T11:00:00Z');
