@@ -61,6 +61,12 @@ func (o operator) recordActivity(agency *apitest.Agency, body string) {
 	fix := api.Fix{Lat: 47.6062095, Lon: -122.3320708, AccuracyM: 8, RecordedAt: now}
 	responder.Post("/fixes/batch", api.FixBatchRequest{Fixes: []api.Fix{fix}}).RequireStatus(http.StatusOK)
 	responder.Post("/hr/alerts", api.HrAlertRequest{ID: uuid.New(), Bpm: 171, Kind: api.HrAlertKindHigh, RaisedAt: now}).RequireStatus(http.StatusOK)
+	mediaID := uuid.New()
+	caption, err := o.server.Keyring.Encrypt(mediaID, []byte("East wing"))
+	require.NoError(o.t, err)
+	o.server.Exec(`INSERT INTO media_items (id, upload_id, agency_id, author_id, conversation_id, type, content_type, size_bytes,
+		identity_ciphertext, annotation_layer_ciphertext, caption_ciphertext, captured_at, uploaded_at)
+		VALUES ($1, $1, $2, $3, $4, 'photo', 'image/jpeg', 1, '', '', $5, $6, $6)`, mediaID, agency.ID, responder.ID, team.ConversationID, caption, now)
 	incidentID := agency.CreateIncident("Structure fire")
 	o.server.Exec(`WITH vehicle AS (
 		INSERT INTO vehicles (id, agency_id, integration_id, external_id, unit, lat, lon, recorded_at)
@@ -83,6 +89,7 @@ func TestExportHoldsOnlyTheAgencysRecordsInTheRange(t *testing.T) {
 	}{
 		"messages":          {"body", "Evacuate the east wing"},
 		"acknowledgements":  {"source", "phone"},
+		"media":             {"caption", "East wing"},
 		"fixes":             {"lon", -122.3320708},
 		"vehicle-positions": {"externalId", "truck-7"},
 		"incidents":         {"reportedAt", "2027-03-01T12:00:00Z"},

@@ -29,6 +29,12 @@ var datasets = []dataset{
 		FROM acknowledgements JOIN users ON users.id = user_id
 		WHERE agency_id = @agency_id AND received_at >= @from AND received_at < @to
 		ORDER BY received_at, message_id, user_id`},
+	{name: "media", query: `
+		SELECT id, author_id AS "authorId", conversation_id AS "conversationId", type, caption_ciphertext AS caption,
+			lat, lon, captured_at AS "capturedAt", uploaded_at AS "uploadedAt"
+		FROM media_items
+		WHERE agency_id = @agency_id AND uploaded_at >= @from AND uploaded_at < @to
+		ORDER BY sequence`},
 	// The lateral subquery reads one range of the primary key per user, and never the whole table.
 	{name: "fixes", query: `
 		SELECT user_id AS "userId", display_name AS "userName", lat, lon, accuracy_m AS "accuracyM", heading,
