@@ -76,7 +76,7 @@ export const colors = {
   gradientInset: applyOpacity(palette.slate900, 0.32),
   goodOnGradient: palette.emerald200,
   attentionOnGradient: palette.amber200,
-  tabBar: applyOpacity(palette.slate950, 0.97),
+  tabBar: palette.slate950,
   captureHalo: applyOpacity(palette.indigo600, 0.28),
   logoGlow: applyOpacity(palette.sky500, 0.35),
 } as const;
@@ -123,6 +123,7 @@ export const gradients = {
   ownBubble: [palette.indigo600, palette.violet600],
   team: [palette.violet600, palette.violet700],
   capture: [palette.sky500, palette.indigo600],
+  fade: [applyOpacity(palette.slate900, 0), palette.slate900],
   page: [palette.slate900, palette.slate800],
 } as const;
 

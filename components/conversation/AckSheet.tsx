@@ -23,17 +23,10 @@ import { describeAckCount } from './messageText';
 import { RecipientRow } from './RecipientRow';
 
 const INITIAL_ROW_COUNT = 30;
-const MAX_QUOTE_LENGTH = 48;
 
 interface AckSheetProps {
   message: MessageView;
   onClose: () => void;
-}
-
-function quoteMessage(message: MessageView): string {
-  const characters = [...summarizeMessage(message)];
-  const ellipsis = characters.length > MAX_QUOTE_LENGTH ? '…' : '';
-  return `“${characters.slice(0, MAX_QUOTE_LENGTH).join('')}${ellipsis}”`;
 }
 
 export function AckSheet({ message: initialMessage, onClose }: AckSheetProps): ReactElement {
@@ -60,7 +53,7 @@ export function AckSheet({ message: initialMessage, onClose }: AckSheetProps): R
     <BottomSheet
       isVisible
       title={describeAckCount(message)}
-      subtitle={joinDetails(quoteMessage(message), formatTime(message.createdAt))}
+      subtitle={joinDetails(formatTime(message.createdAt), `“${summarizeMessage(message)}”`)}
       onClose={onClose}
     >
       <ProgressBar

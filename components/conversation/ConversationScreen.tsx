@@ -85,5 +85,5 @@ function OpenConversation({ conversation }: { conversation: ConversationView }):
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  banner: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

@@ -61,6 +61,11 @@ export function MessageList({ conversationId, ref }: MessageListProps): ReactEle
   const scrollToEnd = (): void => void list.current?.scrollToEnd({ animated: isAnimated });
   useImperativeHandle(ref, () => ({ scrollToEnd }));
 
+  /** The keyboard, a banner or a taller composer must not cover the newest message. */
+  function keepEndVisible(): void {
+    if (isAtEnd) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   const renderItem = useCallback(
     ({ item }: { item: MessageRow }) => (
       <MessageListItem row={item} commands={commands} onShowAcks={setAckSheetMessage} />
@@ -96,7 +101,7 @@ export function MessageList({ conversationId, ref }: MessageListProps): ReactEle
   }
 
   return (
-    <View style={styles.fill}>
+    <View onLayout={keepEndVisible} style={styles.fill}>
       <FlashList
         ref={list}
         testID="message-list"

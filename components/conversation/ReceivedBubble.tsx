@@ -6,6 +6,7 @@ import { AppText, Icon, StatusTag, Touchable } from '@/components/ui';
 import { colors, spacing, tones } from '@/constants/theme';
 import type { MessageRow } from '@/hooks/messaging/messageRows';
 import type { MessageCommands } from '@/hooks/messaging/useMessageCommands';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { MessageView } from '@/services/messaging/types';
 
 import { AckControl } from './AckControl';
@@ -22,6 +23,7 @@ export interface ReceivedBubbleProps {
 export function ReceivedBubble({ row, commands, onShowAcks }: ReceivedBubbleProps): ReactElement {
   const { message, senderLabel, ackNames } = row;
   const { ackRequired, isAwaitingAck } = message;
+  const isCompact = useIsCompact();
   const time = (
     <AppText
       variant="caption"
@@ -36,7 +38,7 @@ export function ReceivedBubble({ row, commands, onShowAcks }: ReceivedBubbleProp
       style={[
         bubbleStyles.bubble,
         bubbleStyles.received,
-        ackRequired && styles.ackRequired,
+        ackRequired && [styles.ackRequired, isCompact && styles.fullWidth],
         isAwaitingAck && styles.awaitingAck,
       ]}
     >
@@ -80,7 +82,8 @@ export function ReceivedBubble({ row, commands, onShowAcks }: ReceivedBubbleProp
 }
 
 const styles = StyleSheet.create({
-  ackRequired: { width: '92%', maxWidth: '92%', gap: 6 },
+  ackRequired: { width: '92%', maxWidth: '100%', gap: spacing.sm },
+  fullWidth: { width: '100%' },
   awaitingAck: { borderColor: tones.attention.fill },
   line: {
     flexDirection: 'row',
@@ -91,7 +94,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   shrink: { flexShrink: 1 },
-  ackSummary: { marginTop: -6, marginBottom: -spacing.sm },
+  ackSummary: { marginVertical: -spacing.sm },
   ackNames: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   time: { marginLeft: 'auto' },
 });

@@ -4,6 +4,7 @@ import { LocateButton } from '@/components/map/LocateButton';
 import { AppText, Avatar, Icon, Row } from '@/components/ui';
 import { colors, tones } from '@/constants/theme';
 import type { MemberLocation } from '@/hooks/positions/useMemberLocations';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { formatTime } from '@/services/format';
 import type { RecipientAckDetail } from '@/services/messaging/types';
 
@@ -23,8 +24,12 @@ interface RecipientRowProps {
 
 export function RecipientRow({ recipient, location, onLocate }: RecipientRowProps): ReactElement {
   const { userId, user, state, ack } = recipient;
+  const isCompact = useIsCompact();
   const name = user?.displayName ?? 'Former teammate';
-  const identity = { title: location ? name : `${name} (you)`, leading: <Avatar name={name} /> };
+  const identity = {
+    title: location ? name : `${name} (you)`,
+    leading: !isCompact && <Avatar name={name} />,
+  };
 
   if (ack) {
     return (
@@ -56,7 +61,12 @@ export function RecipientRow({ recipient, location, onLocate }: RecipientRowProp
         </>
       }
       trailing={
-        <LocateButton userId={userId} name={name} canLocate={location.canLocate} onLocate={onLocate} />
+        <LocateButton
+          userId={userId}
+          name={name}
+          canLocate={location.canLocate}
+          onLocate={onLocate}
+        />
       }
     />
   );

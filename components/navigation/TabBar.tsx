@@ -56,7 +56,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View style={[styles.container, { bottom, left: sideMargin, right: sideMargin }]}>
+    <View style={[styles.container, { paddingBottom: bottom, paddingHorizontal: sideMargin }]}>
+      <Gradient name="fade" direction="vertical" style={styles.fade} />
       <View role="tablist" style={styles.bar}>
         {renderTab('index')}
         {renderTab('map')}
@@ -78,7 +79,15 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', paddingTop: sizes.tabBarRise, pointerEvents: 'box-none' },
+  fade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: sizes.tabBarRise,
+    pointerEvents: 'box-none',
+  },
   bar: {
     height: sizes.tabBar,
     flexDirection: 'row',

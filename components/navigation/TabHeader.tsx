@@ -3,13 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, GradientHeader, IconButton } from '@/components/ui';
-import {
-  colors,
-  fonts,
-  fontScaleLimits,
-  spacing,
-  type GradientName,
-} from '@/constants/theme';
+import { colors, fonts, fontScaleLimits, spacing, type GradientName } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useAccount } from '@/hooks/session/useSession';
 
