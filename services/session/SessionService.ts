@@ -144,9 +144,10 @@ export class SessionService {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.revocations.dispose();
     await this.mutex.runExclusive(async () => {
-      await this.runner.dispose();
+      // The hooks go last, so that no work in progress can start a timer after its hook has run.
       this.context.api.endSession();
       await this.context.database.close();
+      await this.runner.dispose();
     });
   }
 
