@@ -1,20 +1,24 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MapItemLayer } from '@/components/map/MapItemLayer';
+import { ItemMarker } from '@/components/map/ItemMarker';
+import { IncidentAreaShapes } from '@/components/map/MapAreas';
 import { OwnMarker } from '@/components/map/OwnMarker';
 import { mapColors, spacing } from '@/constants/theme';
 import { useViews } from '@/contexts/AppContext';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import type { MapCamera } from '@/platform/map';
+import type { MapCamera, MapCoordinate } from '@/platform/map';
 import type { Incident, Vehicle } from '@/services/api/schema';
-import { fitRegion } from '@/services/geo/region';
+import { fitRegion, isInRegion } from '@/services/geo/region';
 import { getIncidentBounds } from '@/services/incidents/location';
 import { findUnit } from '@/services/incidents/units';
 import { createIncidentItem, createVehicleItem } from '@/services/map/mapItems';
+import { describeItem } from '@/services/map/markerAppearance';
 import type { OwnPosition } from '@/services/positions/ownPosition';
 
-const MIN_WIDTH_M = 1400;
+const MIN_WIDTH_M = 1900;
+/** The part of the region in which a marker is not cut by the edge. */
+const INNER_SCALE = 0.72;
 
 interface IncidentMapProps {
   incident: Incident;
@@ -39,6 +43,8 @@ export function IncidentMap({
     { width, height, padding: spacing.md },
     MIN_WIDTH_M,
   );
+  const isInView = (coordinate: MapCoordinate): boolean =>
+    isInRegion(coordinate, region, INNER_SCALE);
 
   const { lat, lon, latSpan, lonSpan } = region;
   useEffect(
@@ -46,12 +52,10 @@ export function IncidentMap({
     [lat, lon, latSpan, lonSpan],
   );
 
-  const items = [
-    createIncidentItem(incident),
-    ...vehicles
-      .filter(({ unit }) => findUnit(incident, unit))
-      .map((vehicle) => createVehicleItem(vehicle, nowMs)),
-  ].filter((item) => item !== null);
+  const vehicleItems = vehicles
+    .filter((vehicle) => findUnit(incident, vehicle.unit) && isInView(vehicle))
+    .map((vehicle) => createVehicleItem(vehicle, nowMs));
+  const items = [createIncidentItem(incident), ...vehicleItems].filter((item) => item !== null);
 
   return (
     <View style={[styles.map, { height }]}>
@@ -61,12 +65,18 @@ export function IncidentMap({
         palette={mapColors}
         isInteractive={false}
       >
-        <MapItemLayer
-          items={items}
-          clusters={items.map((item) => ({ anchor: item, items: [item] }))}
-          nowMs={nowMs}
-        />
-        {ownPosition && <OwnMarker {...ownPosition} />}
+        {incident.area && <IncidentAreaShapes area={incident.area} priority={incident.priority} />}
+        {items.map((item) => (
+          <ItemMarker
+            key={item.key}
+            itemKey={item.key}
+            lat={item.lat}
+            lon={item.lon}
+            {...describeItem(item, nowMs)}
+            {...(item.kind === 'incident' && { label: undefined })}
+          />
+        ))}
+        {ownPosition && isInView(ownPosition) && <OwnMarker {...ownPosition} />}
       </MapCanvas>
     </View>
   );

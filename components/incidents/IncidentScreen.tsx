@@ -9,6 +9,7 @@ import { colors, fontScaleLimits, radii, spacing, tones } from '@/constants/them
 import { useIncident } from '@/hooks/incidents/useIncidents';
 import { useConversation } from '@/hooks/messaging/useConversations';
 import { AGE_UPDATE_INTERVAL_MS } from '@/hooks/positions/usePositions';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNow } from '@/hooks/useNow';
 import type { IncidentPriority } from '@/services/api/schema';
 import { formatTimestamp, joinDetails } from '@/services/format';
@@ -19,10 +20,11 @@ import { PRIORITY_STYLES } from './incidentLabels';
 export function IncidentScreen({ incidentId }: { incidentId: string }): ReactElement {
   const { data: incident, isError, refetch } = useIncident(incidentId);
   const nowMs = useNow(AGE_UPDATE_INTERVAL_MS);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const timePrefix = useIsCompact() ? '' : 'reported ';
 
   return (
-    <Screen style={{ paddingBottom }}>
+    <Screen>
       <BackHeader
         gradient="incidents"
         title={incident?.title ?? 'Incident'}
@@ -30,13 +32,13 @@ export function IncidentScreen({ incidentId }: { incidentId: string }): ReactEle
           incident
             ? joinDetails(
                 incident.externalId,
-                `reported ${formatTimestamp(incident.reportedAt, nowMs)}`,
+                `${timePrefix}${formatTimestamp(incident.reportedAt, nowMs)}`,
               )
             : undefined
         }
         trailing={incident && <PriorityBadge priority={incident.priority} />}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {incident && <IncidentDetails incident={incident} nowMs={nowMs} />}
         {incident === null && (
           <EmptyState
@@ -83,6 +85,7 @@ function PriorityBadge({ priority }: { priority: IncidentPriority }): ReactEleme
 /** Shown only to the channel's members: the assigned units and command. */
 function ChannelButton({ conversationId }: { conversationId: string }): ReactElement | null {
   const router = useRouter();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const { data: conversation } = useConversation(conversationId);
   if (!conversation) return null;
 
@@ -94,7 +97,7 @@ function ChannelButton({ conversationId }: { conversationId: string }): ReactEle
         conversation.unreadCount > 0 && `${conversation.unreadCount} new`,
       );
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, { paddingBottom }]}>
       <Button
         label={label}
         icon="chatbubbles"

@@ -69,7 +69,7 @@ export function IncidentsScreen(): ReactElement {
 
   const banners = (
     <StatusBanners
-      offlineMessage="Offline. New calls arrive when you have signal."
+      offlineMessage="Offline. New calls cannot reach you."
       bannerStyle={styles.spaced}
     />
   );

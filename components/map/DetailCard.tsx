@@ -39,7 +39,7 @@ export function DetailCard({
             <AppText role="heading" variant="cardTitle" numberOfLines={2}>
               {title}
             </AppText>
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary" numberOfLines={isCompact ? 1 : 2}>
               {subtitle}
             </AppText>
           </View>

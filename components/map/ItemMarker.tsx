@@ -40,7 +40,7 @@ export const ItemMarker = memo(function ItemMarker({
   ...appearance
 }: ItemMarkerProps): ReactElement {
   const { MapMarker } = useViews();
-  const { symbol, label, hiddenCount, isStale } = appearance;
+  const { symbol, label, labelDetail, hiddenCount, isStale } = appearance;
   return (
     <MapMarker
       lat={lat}
@@ -82,6 +82,11 @@ export const ItemMarker = memo(function ItemMarker({
             >
               {label}
             </AppText>
+            {!!labelDetail && (
+              <AppText variant="captionStrong" color={colors.title} allowFontScaling={false}>
+                · {labelDetail}
+              </AppText>
+            )}
           </View>
         )}
       </View>
@@ -112,7 +117,7 @@ const styles = StyleSheet.create({
     backgroundColor: mapColors.cluster,
   },
   label: {
-    maxWidth: 180,
+    maxWidth: 200,
     height: LABEL_HEIGHT,
     marginTop: -LABEL_OVERLAP,
     flexDirection: 'row',

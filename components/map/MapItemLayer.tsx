@@ -13,9 +13,9 @@ interface MapItemLayerProps {
   /** Their areas are drawn even when the item is clustered or out of view. */
   items: readonly MapItem[];
   clusters: readonly Cluster<MapItem>[];
-  selectedKey?: string | null;
+  selectedKey: string | null;
   nowMs: number;
-  onMarkerPress?: (itemKey: string) => void;
+  onMarkerPress: (itemKey: string) => void;
 }
 
 function renderArea(item: MapItem, isSelected: boolean): ReactElement | null {

@@ -44,7 +44,7 @@ export function MapScreen(): ReactElement {
 
   const [hiddenLayers, setHiddenLayers] = useState<MapLayer[]>([]);
   const [listedKeys, setListedKeys] = useState<string[]>([]);
-  const [bannerHeight, setBannerHeight] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState<number | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
   const { selection, selectItem, clearSelection } = useMapSelection();
   const selectedKey = selection?.key ?? null;
@@ -130,6 +130,7 @@ export function MapScreen(): ReactElement {
       <View style={[styles.overlay, { paddingTop: chipsTop, paddingBottom: insets.bottom }]}>
         <LayerChips hiddenLayers={hiddenLayers} onToggle={toggleLayer} />
         <View
+          testID="map-banners"
           style={styles.banners}
           onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
         >

@@ -30,7 +30,7 @@ export function MemberDetails({ fix, offset, nowMs, tileColor }: MemberDetailsPr
           { label: 'Updated', value: formatAge(fix.recordedAt, nowMs) },
           { label: 'Distance', value: offset },
           {
-            label: hasLowAccuracy ? 'Approximate' : 'Accuracy',
+            label: hasLowAccuracy ? 'Approx.' : 'Accuracy',
             value: `± ${formatDistance(fix.accuracyM, measurementSystem)}`,
             needsAttention: hasLowAccuracy,
           },
@@ -45,7 +45,7 @@ export function MemberDetails({ fix, offset, nowMs, tileColor }: MemberDetailsPr
 
 function BatteryLevel({ levelPct }: { levelPct: number }): ReactElement {
   const isLow = isBatteryLow(levelPct);
-  const color = isLow ? tones.attention.text : colors.secondary;
+  const color = isLow ? tones.danger.text : colors.secondary;
   return (
     <View style={styles.battery}>
       <Icon name={isLow ? 'battery-dead' : 'battery-half'} size={16} color={color} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { colors, radii, spacing, tones } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 interface StatTilesProps {
   /** A null value is shown as unknown. */
@@ -11,17 +12,22 @@ interface StatTilesProps {
 }
 
 export function StatTiles({ stats, tileColor = colors.background }: StatTilesProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, isCompact && styles.compactTiles]}>
       {stats.map(({ label, value, needsAttention }) => (
-        <View key={label} accessible style={[styles.tile, { backgroundColor: tileColor }]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.tile, isCompact && styles.compactTile, { backgroundColor: tileColor }]}
+        >
           <AppText variant="caption" color={needsAttention ? tones.attention.text : undefined}>
             {label}
           </AppText>
           <AppText
             variant="label"
             color={value ? colors.title : colors.secondary}
-            style={styles.value}
+            style={!isCompact && styles.value}
           >
             {value ?? 'Unknown'}
           </AppText>
@@ -39,5 +45,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.input,
   },
+  compactTiles: { gap: spacing.xs },
+  compactTile: { paddingHorizontal: 6, paddingVertical: 6 },
   value: { fontSize: 14 },
 });

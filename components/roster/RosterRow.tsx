@@ -28,7 +28,7 @@ export function RosterRow({ member, offset, nowMs, onPress }: RosterRowProps): R
       <Touchable onPress={onPress} style={styles.summary}>
         {!isCompact && <Avatar name={user.displayName} />}
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong">
             {user.displayName}
             {!!user.unit && <AppText variant="caption"> · {user.unit}</AppText>}
           </AppText>

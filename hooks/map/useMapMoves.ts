@@ -22,8 +22,8 @@ interface MapMovesOptions {
   ownPosition: MapCoordinate | null;
   selection: MapSelection | null;
   isLoading: boolean;
-  /** Points that banners and the card cover. */
-  bannerHeight: number;
+  /** Points that the banners cover, or null until they have been laid out. */
+  bannerHeight: number | null;
   cardHeight: number;
 }
 
@@ -33,7 +33,7 @@ interface MapMoves {
   fitTeam: (() => void) | null;
   /** Returns false, and does not move, when the items are at the same spot. */
   zoomToCluster: (clusteredItems: readonly MapItem[]) => boolean;
-  /** Call it when the selected item's card has been laid out. It acts once for each selection. */
+  /** Call it when the selected item's card has been laid out. It acts once for each selection and window size. */
   revealSelection: (item: MapItem, cardHeight: number) => void;
 }
 
@@ -48,8 +48,12 @@ export function useMapMoves({
   cardHeight,
 }: MapMovesOptions): MapMoves {
   const hasMoved = useRef(false);
-  const revealedSelection = useRef<MapSelection | null>(null);
-  const frame: MapFrame = { ...camera.frame, coveredTop: bannerHeight, coveredBottom: cardHeight };
+  const revealed = useRef({ selection: null as MapSelection | null, mapHeight: 0 });
+  const frame: MapFrame = {
+    ...camera.frame,
+    coveredTop: bannerHeight ?? 0,
+    coveredBottom: cardHeight,
+  };
   const ownCoordinates = ownPosition ? [ownPosition] : [];
   const teamCoordinates = [...ownCoordinates, ...items.filter(({ kind }) => kind === 'member')];
 
@@ -66,7 +70,8 @@ export function useMapMoves({
 
   useEffect(() => {
     const coordinates = teamCoordinates.length > 0 ? teamCoordinates : items;
-    if (!hasMoved.current && !isLoading && coordinates.length > 0) showCoordinates(coordinates);
+    const isReady = !isLoading && bannerHeight !== null && coordinates.length > 0;
+    if (isReady && !hasMoved.current) showCoordinates(coordinates);
   });
 
   return {
@@ -81,13 +86,15 @@ export function useMapMoves({
       return region !== null;
     },
     revealSelection(item, coveredBottom) {
-      if (revealedSelection.current === selection) return;
-      revealedSelection.current = selection;
+      if (revealed.current.selection === selection && revealed.current.mapHeight === frame.height)
+        return;
+      revealed.current = { selection, mapHeight: frame.height };
       const cardFrame = { ...frame, coveredBottom };
       if (selection?.shouldCenter) {
         showCoordinates(getItemBounds(item), cardFrame);
       } else if (isCoveredAtBottom(item, camera.region, cardFrame)) {
-        showCoordinates([item], cardFrame, getRegionWidthM(camera.region));
+        const center = { lat: item.lat, lon: camera.region.lon };
+        showCoordinates([center], cardFrame, getRegionWidthM(camera.region));
       }
     },
   };

@@ -16,6 +16,8 @@ export interface MarkerAppearance {
   /** Initials or a count, in place of the symbol's icon. */
   text?: string;
   label?: string;
+  /** Follows the label, and is not cut short with it. */
+  labelDetail?: string;
   /** The other markers that an incident's marker stands for. */
   hiddenCount?: number;
   priority?: IncidentPriority;
@@ -36,7 +38,8 @@ export function describeItem(item: MapItem, nowMs: number): MarkerAppearance {
       return {
         symbol: 'member',
         text: getInitials(user.displayName),
-        label: joinDetails(getShortName(user.displayName), age, hasLowAccuracy && 'approx.'),
+        label: getShortName(user.displayName),
+        labelDetail: joinDetails(age, hasLowAccuracy && 'approx.'),
         isStale,
         accessibilityLabel: joinPhrases(
           user.displayName,
@@ -50,7 +53,8 @@ export function describeItem(item: MapItem, nowMs: number): MarkerAppearance {
       const age = item.isStale && formatDuration(getAgeMs(item.vehicle.recordedAt, nowMs));
       return {
         symbol: 'vehicle',
-        label: joinDetails(name, age),
+        label: name,
+        labelDetail: age || undefined,
         isStale: item.isStale,
         accessibilityLabel: joinPhrases(`Vehicle ${name}`, age && `stale, ${age} old`),
       };
@@ -92,7 +96,7 @@ export function describeCluster(
     return {
       ...incident,
       hiddenCount,
-      label: joinDetails(staleLabel, incident.label),
+      labelDetail: staleLabel || undefined,
       isStale: staleCount > 0,
       accessibilityLabel: joinPhrases(
         incident.accessibilityLabel,

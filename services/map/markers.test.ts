@@ -44,7 +44,7 @@ function listMarkers(
 describe('markers', () => {
   it('labels a stale member with the age of the fix', () => {
     expect(listMarkers({ members: [createMapMember('Ana Silva', 3 * MINUTE_MS)] })).toMatchObject([
-      { text: 'AS', label: 'Silva · 3 min', isStale: true },
+      { text: 'AS', label: 'Silva', labelDetail: '3 min', isStale: true },
     ]);
   });
 
