@@ -82,7 +82,7 @@ func NewHandler(services Services, settings config.Config, metrics prometheus.Re
 	if err := engine.SetTrustedProxies(settings.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	engine.Use(s.observeRequests(metrics), s.setCommonHeaders, s.recoverPanic)
+	engine.Use(s.observeRequests(metrics), s.setCommonHeaders, s.recoverPanic, limitBodyStalls)
 	engine.NoRoute(func(c *gin.Context) {
 		writeProblem(c, problem.New(api.ProblemCodeNotFound, "no route matches the path"))
 	})

@@ -76,10 +76,23 @@ func limitBody(c *gin.Context, limitBytes int64) error {
 		return &http.MaxBytesError{Limit: limitBytes}
 	}
 	if c.Request.ContentLength != 0 {
-		body := stallLimitedBody{ReadCloser: c.Request.Body, controller: http.NewResponseController(c.Writer)}
-		c.Request.Body = http.MaxBytesReader(c.Writer, body, limitBytes)
+		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, limitBytes)
 	}
 	return nil
+}
+
+// limitBodyStalls sets the first deadline at once, because net/http reads the body of a refused request too.
+func limitBodyStalls(c *gin.Context) {
+	if c.Request.ContentLength == 0 {
+		return
+	}
+	body := stallLimitedBody{ReadCloser: c.Request.Body, controller: http.NewResponseController(c.Writer)}
+	// net/http inspects the body of the original request, so a copy carries the replacement.
+	c.Request = c.Request.WithContext(c.Request.Context())
+	c.Request.Body = body
+	if err := body.extendDeadline(); err != nil {
+		writeProblem(c, err)
+	}
 }
 
 // stallLimitedBody fails a read that receives nothing for bodyStallTimeout.
@@ -88,8 +101,12 @@ type stallLimitedBody struct {
 	controller *http.ResponseController
 }
 
+func (b stallLimitedBody) extendDeadline() error {
+	return b.controller.SetReadDeadline(time.Now().Add(bodyStallTimeout))
+}
+
 func (b stallLimitedBody) Read(buffer []byte) (int, error) {
-	if err := b.controller.SetReadDeadline(time.Now().Add(bodyStallTimeout)); err != nil && !errors.Is(err, http.ErrNotSupported) {
+	if err := b.extendDeadline(); err != nil {
 		return 0, err
 	}
 	return b.ReadCloser.Read(buffer)
