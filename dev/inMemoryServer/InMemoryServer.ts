@@ -1,6 +1,3 @@
-import type { AxiosAdapter } from 'axios';
-import { randomInt, randomUUID } from 'node:crypto';
-
 import type { DeviceClock } from '@/platform/clock';
 import type { Socket, SocketHandlers } from '@/platform/network';
 import type { Unsubscribe } from '@/platform/subscription';
@@ -15,8 +12,9 @@ import type {
 } from '@/services/api/schema';
 import { isLicenseValid } from '@/services/license/licenseRules';
 import { DAY_MS } from '@/services/time/durations';
+import type { AxiosAdapter } from 'axios';
+import { randomInt, randomUUID } from 'node:crypto';
 
-import type { Transport } from '../fakes/network';
 import { assertValidRequest, assertValidResponse } from './contract';
 import { EventLog } from './EventLog';
 import {
@@ -28,6 +26,7 @@ import {
 } from './http';
 import { MessagingState } from './MessagingState';
 import { addDefaultRoutes } from './routes';
+import type { Transport } from '../fakes/network';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const LICENSE_CLOSE_CODE = 4403;

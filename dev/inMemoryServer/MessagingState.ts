@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { DeviceClock } from '@/platform/clock';
 import type {
   Acknowledgement,
@@ -11,6 +9,7 @@ import type {
   ReceiptReport,
   User,
 } from '@/services/api/schema';
+import { randomUUID } from 'node:crypto';
 
 import type { EventLog } from './EventLog';
 

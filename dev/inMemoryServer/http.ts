@@ -1,7 +1,6 @@
-import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
-
 import type { DeviceClock } from '@/platform/clock';
 import type { Problem, ProblemCode } from '@/services/api/schema';
+import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { matchRoute } from './contract';
 

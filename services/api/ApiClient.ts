@@ -3,11 +3,6 @@ import axios, { type AxiosInstance } from 'axios';
 import type { Network } from '@/platform/network';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { SessionEndedError } from '../session/SessionEndedError';
-import { type Listener, Listeners } from '../support/Listeners';
-import type { TaskRunner } from '../support/TaskRunner';
-import { SECOND_MS } from '../time/durations';
-import type { ServerClock } from '../time/ServerClock';
 import { ApiError } from './ApiError';
 import type {
   CommonOptions,
@@ -17,6 +12,11 @@ import type {
   ResponseBody,
 } from './operationTypes';
 import type { paths, Problem } from './schema';
+import { SessionEndedError } from '../session/SessionEndedError';
+import { type Listener, Listeners } from '../support/Listeners';
+import type { TaskRunner } from '../support/TaskRunner';
+import { SECOND_MS } from '../time/durations';
+import type { ServerClock } from '../time/ServerClock';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 

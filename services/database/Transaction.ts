@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlValue } from '@/platform/database';
 
-import { splitIntoChunks } from '../support/splitIntoChunks';
 import { SqlReader } from './SqlReader';
+import { splitIntoChunks } from '../support/splitIntoChunks';
 
 /** SQLite allows 32,766 parameters in one statement. */
 const MAX_PARAMETER_COUNT = 30_000;

@@ -1,7 +1,5 @@
 import type { Acknowledgement, ConversationState, Message, Receipt, Snapshot } from '../api/schema';
 import type { ServiceContext } from '../context';
-import type { Transaction } from '../database/Transaction';
-import type { EventOfType } from '../sync/EventApplier';
 import {
   clearServerState,
   hasUnknownConversation,
@@ -16,6 +14,8 @@ import { advanceProgress, storeReceipts } from './receiptStore';
 import type { ReceivedMessageNotifier } from './ReceivedMessageNotifier';
 import { CONVERSATIONS_TOPIC } from './topics';
 import type { VisibleConversation } from './VisibleConversation';
+import type { Transaction } from '../database/Transaction';
+import type { EventOfType } from '../sync/EventApplier';
 
 const EVENT_TYPES = [
   'message.created',

@@ -3,11 +3,11 @@ import { createProblemResponse } from '@/dev/inMemoryServer/http';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
-import { ApiError } from '../api/ApiError';
-import { MINUTE_MS } from '../time/durations';
 import { QueueService } from './QueueService';
 import type { QueueWriter } from './QueueWriter';
 import type { BatchKind } from './types';
+import { ApiError } from '../api/ApiError';
+import { MINUTE_MS } from '../time/durations';
 
 let agency: TestAgency;
 let phone: TestPhone;

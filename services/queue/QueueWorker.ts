@@ -1,9 +1,5 @@
 import { ApiError } from '../api/ApiError';
 import type { CoreContext } from '../context';
-import { SessionEndedError } from '../session/SessionEndedError';
-import { getRetryDelayMs } from '../support/backoff';
-import { SerialTask } from '../support/SerialTask';
-import { Timer } from '../time/Timer';
 import {
   type AnyKind,
   deleteItems,
@@ -12,6 +8,10 @@ import {
   updateItemFailure,
 } from './queueStore';
 import type { QueueName } from './types';
+import { SessionEndedError } from '../session/SessionEndedError';
+import { getRetryDelayMs } from '../support/backoff';
+import { SerialTask } from '../support/SerialTask';
+import { Timer } from '../time/Timer';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 

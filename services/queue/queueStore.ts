@@ -1,7 +1,5 @@
 import type { SqlValue } from '@/platform/database';
 
-import type { SqlReader } from '../database/SqlReader';
-import type { Transaction } from '../database/Transaction';
 import {
   type BatchKind,
   type FailureCode,
@@ -10,6 +8,8 @@ import {
   QUEUES_TOPIC,
   type UnsentCounts,
 } from './types';
+import type { SqlReader } from '../database/SqlReader';
+import type { Transaction } from '../database/Transaction';
 
 export interface StoredItem<Payload = unknown> extends QueueItem<Payload> {
   position: number;

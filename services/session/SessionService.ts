@@ -1,21 +1,21 @@
 import { Mutex } from 'async-mutex';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { LifecycleRunner } from './LifecycleRunner';
+import { PendingRevocations } from './PendingRevocations';
 import type { ApiError } from '../api/ApiError';
 import type { Session, User } from '../api/schema';
 import type { CoreContext } from '../context';
+import { SessionEndedError } from './SessionEndedError';
+import { SessionStorage } from './SessionStorage';
+import type { Account, SessionLifecycle, SessionState } from './types';
 import type { Transaction } from '../database/Transaction';
 import { isLicenseValid } from '../license/licenseRules';
 import { countUnsentItems } from '../queue/queueStore';
 import { type Listener, Listeners } from '../support/Listeners';
-import { LifecycleRunner } from './LifecycleRunner';
-import { PendingRevocations } from './PendingRevocations';
-import { SessionEndedError } from './SessionEndedError';
-import { SessionStorage } from './SessionStorage';
-import type { Account, SessionLifecycle, SessionState } from './types';
 
 /** Decides whether the app may work, and for whom. Its transitions run one at a time. */
 export class SessionService {
@@ -52,8 +52,9 @@ export class SessionService {
     return this.store.getState();
   }
 
+  /** Also false once the services have stopped, which ends the features' retry loops. */
   isActive(): boolean {
-    return this.getState().status === 'active';
+    return !this.isDisposed && this.getState().status === 'active';
   }
 
   /** Null when the phone holds no user's data. After a 401 it is the previous user's. */
@@ -204,8 +205,9 @@ export class SessionService {
     }
     const previousStatus = this.getState().status;
     this.publishSignedInState();
-    await (this.isActive() ? this.runner.activate() : this.runner.pause('license'));
-    if (clock.hasUnsavedChange() || this.getState().status !== previousStatus) {
+    const { status } = this.getState();
+    await (status === 'active' ? this.runner.activate() : this.runner.pause('license'));
+    if (clock.hasUnsavedChange() || status !== previousStatus) {
       await clock.save(database);
     }
   }

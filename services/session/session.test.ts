@@ -8,10 +8,10 @@ import { createDefaultTrackingConfig } from '@/dev/inMemoryServer/routes';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
-import type { Fix, FixBatchRequest } from '../api/schema';
-import { MINUTE_MS } from '../time/durations';
 import { SESSION_NOTIFICATION_ID } from './LifecycleRunner';
 import { SessionEndedError } from './SessionEndedError';
+import type { Fix, FixBatchRequest } from '../api/schema';
+import { MINUTE_MS } from '../time/durations';
 
 const DRAFT = { body: 'Private draft', ackRequired: false };
 
@@ -57,6 +57,21 @@ describe('sign-in', () => {
       code: 'invalid_code',
     });
   });
+});
+
+it('leaves no timer running after a stop with requests in flight', async () => {
+  agency.server.interceptRequests('*', () => new Promise(() => {}));
+  await phone.sendMessage(agency.channelId, 'm1');
+  void phone.services.positions.refresh();
+  await flushPromises();
+  await phone.stop();
+  await flushPromises();
+  const setTimer = jest.spyOn(phone.platform.clock, 'setTimer');
+
+  await agency.clock.advanceTime(10 * MINUTE_MS);
+
+  expect(phone.services.session.isActive()).toBe(false);
+  expect(setTimer).not.toHaveBeenCalled();
 });
 
 describe('launch', () => {

@@ -2,8 +2,8 @@ import { flushPromises } from '@/dev/fakes/clock';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
-import { MINUTE_MS } from '../time/durations';
 import { HEARTBEAT_TIMEOUT_MS } from './FrameReader';
+import { MINUTE_MS } from '../time/durations';
 
 let agency: TestAgency;
 let phone: TestPhone;
