@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { bubbleStyles } from '@/components/conversation/bubbleStyles';
 import {
   AppText,
   Button,
@@ -11,7 +12,7 @@ import {
   IconButton,
   ProgressBar,
 } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useUploadAction, useUploadPercent, useUploads } from '@/hooks/media/useUploads';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { describeUploadFailure } from '@/services/media/mediaText';
@@ -38,7 +39,7 @@ function UploadBubble({ upload: { item, failureCode } }: { upload: UploadView })
   const askToDelete = (): void => setIsConfirmingDelete(true);
   return (
     <View testID="upload-bubble" style={styles.upload}>
-      <Gradient name="ownBubble" style={styles.bubble}>
+      <Gradient name="ownBubble" style={[bubbleStyles.bubble, bubbleStyles.own, styles.bubble]}>
         <MediaAttachment mediaId={item.id} media={item} />
         {!!item.caption && <AppText color={colors.title}>{item.caption}</AppText>}
         {failureCode === null && <UploadProgress id={item.id} onCancel={askToDelete} />}
@@ -114,13 +115,8 @@ function UploadProgress({ id, onCancel }: { id: string; onCancel: () => void }):
 
 const styles = StyleSheet.create({
   list: { alignItems: 'flex-end', gap: spacing.sm, paddingTop: spacing.sm },
-  upload: { width: ATTACHMENT_WIDTH + 2 * spacing.md, gap: spacing.sm },
-  bubble: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.bubble,
-    borderBottomRightRadius: spacing.xs,
-  },
+  upload: { width: ATTACHMENT_WIDTH + 2 * bubbleStyles.bubble.paddingHorizontal, gap: spacing.sm },
+  bubble: { width: '100%', maxWidth: '100%' },
   progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   progress: { flex: 1, gap: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

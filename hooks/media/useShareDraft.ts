@@ -3,11 +3,15 @@ import { useState } from 'react';
 
 import { usePlatform, useServices } from '@/contexts/AppContext';
 import type { PhotoFlattenerProps, TemporaryFile } from '@/platform/media';
+import type { Unsubscribe } from '@/platform/subscription';
 import type { AnnotationShape } from '@/services/api/schema';
 import { describeMediaError } from '@/services/media/mediaText';
 import type { MediaDraft, ShareRequest } from '@/services/media/types';
+import { SECOND_MS } from '@/services/time/durations';
 
 const FAILURE_TEXT = 'Not shared. Check that the phone has free space, and try again.';
+/** The screen cannot be left during a share, so a view that never reports must not hold it. */
+const FLATTENING_TIMEOUT_MS = 20 * SECOND_MS;
 
 export type ShareOptions = Omit<ShareRequest, 'flattenedPhoto'>;
 
@@ -31,9 +35,15 @@ export function useShareDraft(draft: MediaDraft): ShareControl {
   const [flatteningJob, setFlatteningJob] = useState<FlatteningJob | null>(null);
 
   function flattenPhoto(shapes: AnnotationShape[]): Promise<TemporaryFile> {
+    let cancelTimeout: Unsubscribe;
     return new Promise<TemporaryFile>((onFlatten, onError) => {
+      const timeoutError = new Error(`photo was not flattened within ${FLATTENING_TIMEOUT_MS} ms`);
+      cancelTimeout = platform.clock.setTimer(() => onError(timeoutError), FLATTENING_TIMEOUT_MS);
       setFlatteningJob({ shapes, onFlatten, onError });
-    }).finally(() => setFlatteningJob(null));
+    }).finally(() => {
+      cancelTimeout();
+      setFlatteningJob(null);
+    });
   }
 
   const mutation = useMutation({
