@@ -1,6 +1,7 @@
 package storage
 
 import (
+	"bufio"
 	"context"
 	"errors"
 	"fmt"
@@ -42,12 +43,29 @@ func WriteEncrypted(ctx context.Context, backend Backend, key string, recipient 
 	return nil
 }
 
+// readAheadBytes makes reads from age few and large. It allocates 64 KiB for each one, which at
+// io.Copy's 32 KiB would be twice the file's size in garbage.
+const readAheadBytes = 1 << 20
+
 type decryptedObject struct {
-	*io.SectionReader
 	io.Closer
+	plaintext *io.SectionReader
+	buffered  *bufio.Reader
 }
 
-// OpenDecrypted returns the object's plaintext. Only the 64 KiB chunks that are read are decrypted.
+func (o decryptedObject) Read(buffer []byte) (int, error) {
+	return o.buffered.Read(buffer)
+}
+
+func (o decryptedObject) Seek(offset int64, whence int) (int64, error) {
+	if whence == io.SeekCurrent {
+		offset -= int64(o.buffered.Buffered())
+	}
+	o.buffered.Reset(o.plaintext)
+	return o.plaintext.Seek(offset, whence)
+}
+
+// OpenDecrypted returns the object's plaintext. It is decrypted as it is read.
 func OpenDecrypted(ctx context.Context, backend Backend, key string, identity age.Identity) (io.ReadSeekCloser, error) {
 	object, err := backend.OpenObject(ctx, key)
 	if err != nil {
@@ -57,5 +75,7 @@ func OpenDecrypted(ctx context.Context, backend Backend, key string, identity ag
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("decrypt object %s: %w", key, err), object.Close())
 	}
-	return decryptedObject{SectionReader: io.NewSectionReader(plaintext, 0, sizeBytes), Closer: object}, nil
+	section := io.NewSectionReader(plaintext, 0, sizeBytes)
+	buffered := bufio.NewReaderSize(section, int(min(sizeBytes, readAheadBytes)))
+	return decryptedObject{Closer: object, plaintext: section, buffered: buffered}, nil
 }

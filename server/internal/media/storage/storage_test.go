@@ -103,6 +103,17 @@ func TestOpenDecryptedSeeksInBothDirections(t *testing.T) {
 	})
 }
 
+func TestOpenDecryptedReportsOffsetDespiteReadAhead(t *testing.T) {
+	plaintext := writeAndOpen(t, directory{path: t.TempDir()}, createRandomBytes(1000))
+	_, err := io.CopyN(io.Discard, plaintext, 10)
+	require.NoError(t, err)
+
+	offset, err := plaintext.Seek(0, io.SeekCurrent)
+
+	require.NoError(t, err)
+	require.EqualValues(t, 10, offset)
+}
+
 func TestOpenDecryptedRejectsAnotherIdentity(t *testing.T) {
 	runOnEachBackend(t, func(t *testing.T, backend Backend) {
 		writeAndOpen(t, backend, []byte("content"))
