@@ -20,12 +20,21 @@ import type { UploadView } from '@/services/media/types';
 
 import { ATTACHMENT_WIDTH, MediaAttachment } from './MediaAttachment';
 
+interface UploadBubblesProps {
+  conversationId: string;
+  /** Called when the bubbles appear or change height. */
+  onResize?: () => void;
+}
+
 /** The conversation's photos and videos that have yet to reach the server. */
-export function UploadBubbles({ conversationId }: { conversationId: string }): ReactElement | null {
+export function UploadBubbles({
+  conversationId,
+  onResize,
+}: UploadBubblesProps): ReactElement | null {
   const { data: uploads } = useUploads(conversationId);
   if (!uploads?.length) return null;
   return (
-    <View style={styles.list}>
+    <View onLayout={onResize} style={styles.list}>
       {uploads.map((upload) => (
         <UploadBubble key={upload.item.id} upload={upload} />
       ))}

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useServices, useViews } from '@/contexts/AppContext';
 import type { CameraProps } from '@/platform/media';
 
@@ -41,5 +42,5 @@ export function Viewfinder({ onReadyChange, ...cameraProps }: ViewfinderProps): 
 }
 
 const styles = StyleSheet.create({
-  failure: { flexGrow: 1 },
+  failure: { flexGrow: 1, padding: spacing.lg },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Card, Icon, ProgressBar } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { useViews } from '@/contexts/AppContext';
-import { type MediaFileState, useMediaFile } from '@/hooks/media/useMediaFile';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { useThumbnailUri } from '@/hooks/media/useMediaItem';
 import { usePlayback } from '@/hooks/media/usePlayback';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -28,17 +28,24 @@ export function ViewerContent({ item }: { item: MediaItem }): ReactElement {
   const uri = file.status === 'ready' ? file.uri : null;
   return (
     <>
-      <ZoomableView label={describeItem(item)} contentSize={getItemSize(item)}>
-        {!!thumbnailUri && <MediaImage uri={thumbnailUri} />}
-        {!thumbnailUri && !uri && (
-          <Icon name={isVideo ? 'videocam' : 'image'} size={72} color={colors.raised} />
-        )}
-        {uri && isVideo && <VideoPlayer uri={uri} {...playback.playerProps} />}
-        {uri && !isVideo && (
-          <MediaImage uri={uri} allowDownscaling={false} onError={() => setIsPhotoDamaged(true)} />
-        )}
-        <VideoAnnotations item={item} />
-      </ZoomableView>
+      <View style={styles.picture}>
+        <ZoomableView label={describeItem(item)} contentSize={getItemSize(item)}>
+          {!!thumbnailUri && <MediaImage uri={thumbnailUri} />}
+          {!thumbnailUri && !uri && (
+            <Icon name={isVideo ? 'videocam' : 'image'} size={72} color={colors.raised} />
+          )}
+          {uri && isVideo && <VideoPlayer uri={uri} {...playback.playerProps} />}
+          {uri && !isVideo && (
+            <MediaImage
+              uri={uri}
+              allowDownscaling={false}
+              onError={() => setIsPhotoDamaged(true)}
+            />
+          )}
+          <VideoAnnotations item={item} />
+        </ZoomableView>
+        {file.status === 'loading' && <DownloadProgress item={item} fraction={file.fraction} />}
+      </View>
       {uri && isVideo && <PlaybackBar playback={playback} durationMs={item.durationMs ?? 0} />}
       {isPhotoDamaged && (
         <Banner
@@ -48,34 +55,36 @@ export function ViewerContent({ item }: { item: MediaItem }): ReactElement {
           style={styles.status}
         />
       )}
-      <DownloadStatus item={item} file={file} onRetry={retry} />
+      {file.status === 'failed' && (
+        <DownloadFailure item={item} isGone={file.isGone} onRetry={retry} />
+      )}
     </>
   );
 }
 
-interface DownloadStatusProps {
+function DownloadProgress({ item, fraction }: { item: MediaItem; fraction: number }): ReactElement {
+  return (
+    <Card style={styles.progress}>
+      <View style={styles.progressText}>
+        <AppText variant="label">Loading {item.type}</AppText>
+        <AppText variant="secondary">
+          {Math.floor(fraction * 100)}% of {formatFileSize(item.sizeBytes)}
+        </AppText>
+      </View>
+      <ProgressBar label="Download progress" fraction={fraction} color={colors.focus} />
+    </Card>
+  );
+}
+
+interface DownloadFailureProps {
   item: MediaItem;
-  file: MediaFileState;
+  isGone: boolean;
   onRetry: () => void;
 }
 
-function DownloadStatus({ item, file, onRetry }: DownloadStatusProps): ReactElement | null {
+function DownloadFailure({ item, isGone, onRetry }: DownloadFailureProps): ReactElement {
   const isOffline = useIsOffline();
-  if (file.status === 'ready') return null;
-  if (file.status === 'loading') {
-    return (
-      <Card style={[styles.status, styles.progress]}>
-        <View style={styles.progressText}>
-          <AppText variant="label">Loading {item.type}</AppText>
-          <AppText variant="secondary">
-            {Math.floor(file.fraction * 100)}% of {formatFileSize(item.sizeBytes)}
-          </AppText>
-        </View>
-        <ProgressBar label="Download progress" fraction={file.fraction} color={colors.focus} />
-      </Card>
-    );
-  }
-  if (file.isGone) {
+  if (isGone) {
     return (
       <Banner
         icon="eye-off"
@@ -101,6 +110,15 @@ function DownloadStatus({ item, file, onRetry }: DownloadStatusProps): ReactElem
 
 const styles = StyleSheet.create({
   status: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
-  progress: { gap: spacing.sm, padding: spacing.md },
+  picture: { flex: 1 },
+  // Over the picture, which then keeps its size when the download ends.
+  progress: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
   progressText: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

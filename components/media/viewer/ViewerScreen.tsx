@@ -124,8 +124,8 @@ function Details({ item }: { item: MediaItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
-  skeleton: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
+  page: { flexGrow: 1, padding: spacing.lg },
+  skeleton: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -106,7 +106,13 @@ export function ZoomableView({ label, contentSize, children }: ZoomableViewProps
         label={isZoomed ? 'Zoom out' : 'Zoom in'}
         variant="overlay"
         onPress={() => toggleZoom(viewport.width / 2, viewport.height / 2)}
-        style={styles.zoomButton}
+        style={[
+          styles.zoomButton,
+          {
+            right: (viewport.width - frame.width) / 2,
+            bottom: (viewport.height - frame.height) / 2,
+          },
+        ]}
       />
     </View>
   );
@@ -116,5 +122,5 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  zoomButton: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
+  zoomButton: { position: 'absolute', margin: spacing.sm },
 });
