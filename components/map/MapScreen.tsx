@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter } from 'expo-router';
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useFormatOffset, useOwnPosition } from '@/hooks/positions/useOwnPosition';
 import { AGE_UPDATE_INTERVAL_MS } from '@/hooks/positions/usePositions';
 import { useNow } from '@/hooks/useNow';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { WORLD_REGION } from '@/services/geo/region';
 import type { MapItem, MapLayer } from '@/services/map/mapItems';
@@ -78,21 +79,14 @@ export function MapScreen(): ReactElement {
     else selectItem(item.kind, item.id);
   }
 
-  function openMarker(anchorKey: string): void {
+  const handleMarkerPress = useStableCallback((anchorKey: string) => {
     const cluster = clusters.find(({ anchor }) => anchor.key === anchorKey);
     if (!cluster) return;
     haptics.playFeedback('selection');
     if (cluster.items.length === 1) return openItem(cluster.anchor);
     clearSelection();
     if (!moves.zoomToCluster(cluster.items)) setListedKeys(cluster.items.map(({ key }) => key));
-  }
-
-  // The markers get one function that never changes, or each of them would render on every update.
-  const openMarkerRef = useRef(openMarker);
-  useLayoutEffect(() => {
-    openMarkerRef.current = openMarker;
   });
-  const handleMarkerPress = useCallback((key: string) => openMarkerRef.current(key), []);
 
   function toggleLayer(layer: MapLayer): void {
     haptics.playFeedback('selection');

@@ -1,7 +1,7 @@
 import { groupIncidents } from '@/services/incidents/grouping';
 
-import { INCIDENT_ID } from '../testing/mapFixtures';
 import { createFakeDispatchFeed } from './dispatchFeed';
+import { INCIDENT_ID } from '../testing/mapFixtures';
 
 const NOW_MS = Date.parse('2027-03-01T10:00:00Z');
 

@@ -4,10 +4,10 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/AppContext';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useIsForeground } from '@/hooks/useIsForeground';
-import { useUsers } from '@/hooks/useDirectory';
 import { useAccount } from '@/hooks/session/useSession';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useUsers } from '@/hooks/useDirectory';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import type { TrackingState, Vehicle } from '@/services/api/schema';
 import { listMembers, type Member } from '@/services/positions/members';
 import { TRACKING_STATES_TOPIC, VEHICLES_TOPIC } from '@/services/positions/positionStore';

@@ -1,11 +1,11 @@
 import type { MapCoordinate } from '@/platform/map';
 import type { Incident, LocationFix, Vehicle } from '@/services/api/schema';
+import { getCircleBounds } from '@/services/geo/region';
 import { compareUrgency } from '@/services/incidents/grouping';
 import { getIncidentBounds, getIncidentCoordinate } from '@/services/incidents/location';
 import type { MediaPin } from '@/services/media/types';
 import { getVehicleFreshness } from '@/services/positions/freshness';
 import type { Member } from '@/services/positions/members';
-import { getCircleBounds } from '@/services/geo/region';
 
 export const MAP_LAYERS = ['member', 'vehicle', 'incident', 'media'] as const;
 export type MapLayer = (typeof MAP_LAYERS)[number];

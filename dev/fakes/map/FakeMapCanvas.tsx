@@ -1,15 +1,14 @@
+import { useStableCallback } from '@/hooks/useStableCallback';
+import type { MapCanvasProps, MapRegion } from '@/platform/map';
 import {
   type ReactElement,
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
   useState,
 } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-
-import type { MapCanvasProps } from '@/platform/map';
 
 import { StreetGrid } from './StreetGrid';
 import { createViewport, getRegion, type ScreenPoint, ViewportContext } from './viewport';
@@ -38,8 +37,8 @@ export function FakeMapCanvas({
 
   useImperativeHandle(cameraRef, () => ({ moveToRegion: setRegion }), []);
 
-  const reportRegion = useEffectEvent(() => onRegionChange?.(getRegion(viewport)));
-  useEffect(() => reportRegion(), [viewport]);
+  const reportRegion = useStableCallback((shownRegion: MapRegion) => onRegionChange?.(shownRegion));
+  useEffect(() => reportRegion(getRegion(viewport)), [viewport, reportRegion]);
 
   function handleMove({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const offset: ScreenPoint = { x: pageX - drag.current.x, y: pageY - drag.current.y };

@@ -1,8 +1,7 @@
+import type { MapCircleProps, MapMarkerProps, MapPolygonProps } from '@/platform/map';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
-
-import type { MapCircleProps, MapMarkerProps, MapPolygonProps } from '@/platform/map';
 
 import { projectCoordinate, projectDistance, useViewport } from './viewport';
 

@@ -1,9 +1,8 @@
+import type { MapPalette } from '@/platform/map';
+import { RADIANS_PER_DEGREE, toMercatorY } from '@/services/geo/mercator';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
-
-import type { MapPalette } from '@/platform/map';
-import { RADIANS_PER_DEGREE, toMercatorY } from '@/services/geo/mercator';
 
 import { useViewport } from './viewport';
 

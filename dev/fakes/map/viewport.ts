@@ -1,5 +1,3 @@
-import { createContext, useContext } from 'react';
-
 import type { MapCoordinate, MapRegion } from '@/platform/map';
 import {
   fromMercatorY,
@@ -7,6 +5,7 @@ import {
   toMercatorY,
   wrapLongitude,
 } from '@/services/geo/mercator';
+import { createContext, useContext } from 'react';
 
 const METERS_PER_DEGREE = 111_195;
 
