@@ -210,3 +210,12 @@ func TestPollerReturnsEachMoveOnce(t *testing.T) {
 	assert.Equal(t, []api.Vehicle{f.getOnlyVehicle()}, moved)
 	assert.Empty(t, unmoved)
 }
+
+func TestVehicleReachesSocketOnAnotherInstance(t *testing.T) {
+	f := setUp(t)
+	socket := f.responder.SignInAgain(f.server.StartInstance()).OpenSocket()
+
+	f.sendPositions(newPosition(47.5, 0))
+
+	assert.Equal(t, []api.Vehicle{f.getOnlyVehicle()}, socket.ReadFrame("positions").Vehicles)
+}

@@ -143,7 +143,8 @@ func generateExternalID() string {
 }
 
 func (s *Service) applyUpdate(ctx context.Context, tx *eventlog.Tx, sender integration.Integration, stored record, update dispatch.Update) error {
-	if isOutdated(stored, update) {
+	isRealIncident := stored.isSaved() && !stored.IsExercise
+	if isOutdated(stored, update) || (update.IsTestMessage && isRealIncident) {
 		return nil
 	}
 	result := mergeUpdate(stored, update, tx.Now)

@@ -187,6 +187,16 @@ func TestCAPCancelBeforeItsAlertsShowsNothing(t *testing.T) {
 	assert.Empty(t, f.listIncidents("?status=all"))
 }
 
+func TestCAPTestMessageDoesNotCancelRealIncident(t *testing.T) {
+	f := setUp(t)
+	flood := f.getReceivedIncident(f.postCAP("Alert", "A1", -30))
+
+	f.dispatch.PostBody(incidentsPath, "text/xml", `<alert><identifier>T1</identifier><sent>2027-03-01T12:00:00Z</sent><status>Test</status>
+		<msgType>Cancel</msgType><references>county,A1,2027-03-01T11:30:00Z</references></alert>`).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, flood, f.getIncident(flood.ID))
+}
+
 func TestIgnoredCAPMessageGetsEmptyReceiptList(t *testing.T) {
 	f := setUp(t)
 

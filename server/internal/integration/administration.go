@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"reflect"
 
 	"github.com/google/uuid"
 
@@ -124,12 +125,16 @@ func (s *Service) changeIntegration(
 		if target, err = toIntegration(row); err != nil {
 			return err
 		}
+		previousSettings := target.Settings
 		if err := change(tx, &target); err != nil {
 			return err
 		}
+		details := map[string]any{"name": target.Name}
+		if !reflect.DeepEqual(target.Settings, previousSettings) {
+			details["settings"] = target.Settings
+		}
 		return audit.Record(ctx, tx.Queries, audit.Entry{
-			AgencyID: agencyID, OccurredAt: s.Clock.Now(), Actor: actor, Action: action, TargetID: target.ID,
-			Details: map[string]any{"name": target.Name, "settings": target.Settings},
+			AgencyID: agencyID, OccurredAt: s.Clock.Now(), Actor: actor, Action: action, TargetID: target.ID, Details: details,
 		})
 	})
 	return target, err

@@ -62,7 +62,8 @@ func (alert capAlert) toUpdate(zone *time.Location) (Update, error) {
 		return Update{}, err
 	}
 	thread := append(parseReferences(string(alert.References), zone), capReference{string(alert.Identifier), sentAt})
-	update := Update{ExternalID: thread[0].identifier, UpdatedAt: &sentAt}
+	status := alert.Status.toLower()
+	update := Update{ExternalID: thread[0].identifier, UpdatedAt: &sentAt, IsTestMessage: status == "test" || status == "exercise"}
 	if incidents := strings.Fields(string(alert.Incidents)); len(incidents) > 0 {
 		update.ExternalID = incidents[0]
 	}
@@ -77,7 +78,7 @@ func (alert capAlert) toUpdate(zone *time.Location) (Update, error) {
 	update.ReportedAt = &thread[0].sentAt
 	update.KeepsEarlierReportTime = true
 	update.IsFullRecord = true
-	update.IsExercise = new(alert.Status.toLower() == "test" || alert.Status.toLower() == "exercise")
+	update.IsExercise = new(update.IsTestMessage)
 	infos := selectInfos(alert.Infos)
 	if len(infos) == 0 {
 		return Update{}, problem.Invalid("info", "is required unless msgType is Cancel")

@@ -4,7 +4,9 @@ import (
 	"cmp"
 	"encoding/json"
 	"fmt"
+	"math"
 	"slices"
+	"strconv"
 	"strings"
 	"time"
 
@@ -21,8 +23,8 @@ type jsonIncident struct {
 	Priority   payload.Code               `json:"priority"`
 	Status     api.IncidentStatus         `json:"status"`
 	Address    string                     `json:"address"`
-	Lat        Nullable[float64]          `json:"lat"`
-	Lon        Nullable[float64]          `json:"lon"`
+	Lat        Nullable[payload.Code]     `json:"lat"`
+	Lon        Nullable[payload.Code]     `json:"lon"`
 	Area       Nullable[api.IncidentArea] `json:"area"`
 	Notes      []jsonNote                 `json:"notes"`
 	Units      []jsonUnit                 `json:"units"`
@@ -123,29 +125,37 @@ func (document jsonIncident) readPriority(update *Update, options Options) error
 }
 
 func (document jsonIncident) readPosition(update *Update) error {
-	lat, lon := document.Lat.Value, document.Lon.Value
+	lat, latErr := parseDegrees("lat", document.Lat.Value, 90)
+	lon, lonErr := parseDegrees("lon", document.Lon.Value, 180)
 	switch {
-	case !document.Lat.IsPresent && !document.Lon.IsPresent:
-		return nil
+	case latErr != nil || lonErr != nil:
+		return cmp.Or(latErr, lonErr)
 	case lat == nil && lon == nil:
-		update.Position = NewNullable[api.Coordinate](nil)
-		return nil
+		// Null clears the position. Absent and empty values leave it.
+		update.Position.IsPresent = document.Lat.IsPresent && document.Lat.Value == nil
 	case lat == nil:
 		return problem.Invalid("lat", "is required when lon is given")
 	case lon == nil:
 		return problem.Invalid("lon", "is required when lat is given")
-	case !geo.IsInRange(*lat, 0):
-		return problem.Invalid("lat", "must be between -90 and 90; got %v", *lat)
-	case !geo.IsInRange(0, *lon):
-		return problem.Invalid("lon", "must be between -180 and 180; got %v", *lon)
 	case *lat == 0 && *lon == 0:
 		// Dispatch systems send (0, 0) for an address that they could not locate.
 		update.Position = NewNullable[api.Coordinate](nil)
-		return nil
 	default:
 		update.Position = NewNullable(&api.Coordinate{Lat: *lat, Lon: *lon})
-		return nil
 	}
+	return nil
+}
+
+// parseDegrees also reads a number in quotes, which is how message templates write every value.
+func parseDegrees(field string, text *payload.Code, limit float64) (*float64, error) {
+	if text == nil || *text == "" {
+		return nil, nil
+	}
+	degrees, err := strconv.ParseFloat(string(*text), 64)
+	if err != nil || math.IsNaN(degrees) || math.Abs(degrees) > limit {
+		return nil, problem.Invalid(field, "must be a number between -%v and %[1]v; got %.40q", limit, *text)
+	}
+	return &degrees, nil
 }
 
 func (document jsonIncident) readArea(update *Update) error {

@@ -46,8 +46,8 @@ func TestParseJSONReadsEveryField(t *testing.T) {
 	}, update)
 }
 
-func TestParseJSONLeavesAbsentFieldsUnset(t *testing.T) {
-	update, err := parseJSONFields(`"vendorField": 7`)
+func TestParseJSONLeavesAbsentAndEmptyFieldsUnset(t *testing.T) {
+	update, err := parseJSONFields(`"vendorField": 7, "address": "", "lat": "", "lon": ""`)
 
 	require.NoError(t, err)
 	assert.Equal(t, dispatch.Update{ExternalID: "F1", Title: "Fire"}, update)
@@ -67,6 +67,13 @@ func TestParseJSONReadsZeroCoordinatesAsNoPosition(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Nil(t, update.Position.Value)
+}
+
+func TestParseJSONReadsQuotedCoordinates(t *testing.T) {
+	update, err := parseJSONFields(`"lat": "47.6", "lon": " -122.3"`)
+
+	require.NoError(t, err)
+	assert.Equal(t, &api.Coordinate{Lat: 47.6, Lon: -122.3}, update.Position.Value)
 }
 
 func TestParseJSONKeepsEveryDigitOfNumericID(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode"
 
 	"readback/api"
 	"readback/internal/geo"
@@ -35,6 +36,7 @@ type page struct {
 // that the crew is still alerted and sees what dispatch wrote.
 func ParseText(text string, options Options) (Update, error) {
 	page := page{values: map[string]string{}}
+	text = strings.Map(replaceControlCharacter, text)
 	for line := range strings.FieldsFuncSeq(text, func(character rune) bool { return character == '\n' || character == '\r' }) {
 		page.readLine(line)
 	}
@@ -51,6 +53,14 @@ func ParseText(text string, options Options) (Update, error) {
 	page.readPosition()
 	page.readReportTime(options)
 	return page.update, page.update.checkLimits()
+}
+
+// replaceControlCharacter blanks the framing and padding bytes that pager gateways leave in a page.
+func replaceControlCharacter(character rune) rune {
+	if unicode.IsControl(character) && !unicode.IsSpace(character) {
+		return ' '
+	}
+	return character
 }
 
 func (page *page) readLine(line string) {

@@ -77,6 +77,13 @@ func TestParseTextIgnoresEmptyValues(t *testing.T) {
 	assert.Equal(t, parsePageLines(t, ""), parsePageLines(t, "PRI:\nADDR:\nGPS:\nUNIT: ,\nX:\nINFO:"))
 }
 
+func TestParseTextIgnoresFramingCharacters(t *testing.T) {
+	update, err := dispatch.ParseText("\x02CALL: Fire\x03\x00\x00", newOptions())
+
+	require.NoError(t, err)
+	assert.Equal(t, parsePageLines(t, ""), update)
+}
+
 func TestParseTextCollectsUnitsFromSeveralLines(t *testing.T) {
 	update := parsePageLines(t, "UNIT: Engine\u00a0 4;Medic 2\nUNIT: Ladder 1")
 

@@ -56,6 +56,8 @@ type Update struct {
 	KeepsEarlierReportTime bool
 	// IsFullRecord is set when the message describes the whole incident even though it ends it.
 	IsFullRecord bool
+	// IsTestMessage is set when the message itself is a test, which must not change a real incident.
+	IsTestMessage bool
 }
 
 // Nullable is a field that an update can leave, set or clear.

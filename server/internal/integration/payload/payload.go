@@ -68,7 +68,7 @@ func NewRequiredError(field string) error {
 	return problem.Invalid(field, "is required")
 }
 
-// Code is an identifier that senders write as a JSON string or number. It is trimmed.
+// Code is the text of a value that senders write as a JSON string or number. It is trimmed.
 type Code string
 
 // UnmarshalJSON implements json.Unmarshaler.
