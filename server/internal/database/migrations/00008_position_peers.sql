@@ -10,5 +10,9 @@ SELECT own.user_id, peer.user_id AS peer_id
 FROM active_incident_responders own
 JOIN active_incident_responders peer ON peer.incident_id = own.incident_id;
 
+-- Finds the users of an incident's unit without reading the whole agency.
+CREATE INDEX users_unit_index ON users (agency_id, lower(btrim(unit)));
+
 -- +goose Down
+DROP INDEX users_unit_index;
 DROP VIEW position_peers;

@@ -1,13 +1,13 @@
 -- name: ListTeamsWithMembers :many
 -- Null ids match every team of the agency. Deactivated users keep their rows but are not members.
 SELECT teams.id, teams.name, teams.conversation_id,
-    ARRAY(
-        SELECT user_id FROM team_members JOIN users ON users.id = user_id
-        WHERE team_id = teams.id AND users.is_active ORDER BY user_id
-    )::uuid[] AS member_ids
+    array_remove(array_agg(users.id ORDER BY users.id), NULL)::uuid[] AS member_ids
 FROM teams
+LEFT JOIN team_members ON team_members.team_id = teams.id
+LEFT JOIN users ON users.id = team_members.user_id AND users.is_active
 WHERE teams.agency_id = sqlc.arg(agency_id)
-    AND (sqlc.narg(ids)::uuid[] IS NULL OR teams.id IN (SELECT unnest(sqlc.narg(ids)::uuid[])))
+    AND (sqlc.narg(ids)::uuid[] IS NULL OR teams.id = ANY(sqlc.narg(ids)::uuid[]))
+GROUP BY teams.id
 ORDER BY teams.name, teams.id;
 
 -- name: UpsertTeams :exec

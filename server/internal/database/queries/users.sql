@@ -1,11 +1,13 @@
 -- name: ListUserAccounts :many
 -- A null filter matches every user of the agency.
 SELECT sqlc.embed(users),
-    ARRAY(SELECT team_id FROM team_members WHERE user_id = users.id ORDER BY team_id)::uuid[] AS team_ids
+    array_remove(array_agg(team_id ORDER BY team_id), NULL)::uuid[] AS team_ids
 FROM users
+LEFT JOIN team_members ON team_members.user_id = users.id
 WHERE agency_id = sqlc.arg(agency_id)
-    AND (sqlc.narg(ids)::uuid[] IS NULL OR id IN (SELECT unnest(sqlc.narg(ids)::uuid[])))
-    AND (sqlc.narg(emails)::text[] IS NULL OR email IN (SELECT unnest(sqlc.narg(emails)::text[])))
+    AND (sqlc.narg(ids)::uuid[] IS NULL OR id = ANY(sqlc.narg(ids)::uuid[]))
+    AND (sqlc.narg(emails)::text[] IS NULL OR email = ANY(sqlc.narg(emails)::text[]))
+GROUP BY users.id
 ORDER BY display_name, id;
 
 -- name: UpsertUsers :exec
