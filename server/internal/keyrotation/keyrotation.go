@@ -61,14 +61,14 @@ func (r *columnRotation) formatQuery(format string) string {
 func (r *columnRotation) run(ctx context.Context) error {
 	var remainingCount int
 	for range maxPassCount {
-		for afterID, hasMore := uuid.Nil, true; hasMore; {
-			ids, err := r.reencryptBatch(ctx, afterID)
+		for firstID, hasMore := uuid.Nil, true; hasMore; {
+			ids, err := r.reencryptBatch(ctx, firstID)
 			if err != nil {
 				return err
 			}
 			r.reencryptedCount += len(ids)
 			if hasMore = len(ids) > 0; hasMore {
-				afterID = ids[len(ids)-1]
+				firstID = ids[len(ids)-1]
 			}
 		}
 		query := r.formatQuery("SELECT count(*) FROM %[1]s WHERE %[3]s")
@@ -82,10 +82,10 @@ func (r *columnRotation) run(ctx context.Context) error {
 
 // reencryptBatch returns the ids that it re-encrypted, in order. It skips locked rows, so it never
 // waits for the server and cannot deadlock with it.
-func (r *columnRotation) reencryptBatch(ctx context.Context, afterID uuid.UUID) (ids []uuid.UUID, err error) {
+func (r *columnRotation) reencryptBatch(ctx context.Context, firstID uuid.UUID) (ids []uuid.UUID, err error) {
 	err = pgx.BeginFunc(ctx, r.pool, func(tx pgx.Tx) error {
-		query := r.formatQuery("SELECT id, %[2]s FROM %[1]s WHERE id > $2 AND %[3]s ORDER BY id LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED")
-		rows, err := tx.Query(ctx, query, r.keyring.CurrentPrefix(), afterID, batchSize)
+		query := r.formatQuery("SELECT id, %[2]s FROM %[1]s WHERE id >= $2 AND %[3]s ORDER BY id LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED")
+		rows, err := tx.Query(ctx, query, r.keyring.CurrentPrefix(), firstID, batchSize)
 		if err != nil {
 			return err
 		}

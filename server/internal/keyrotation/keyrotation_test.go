@@ -7,6 +7,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -62,6 +63,18 @@ func TestRotatedDataIsReadableWithoutTheOldKey(t *testing.T) {
 	user := f.user.SignInAgain(f.server.StartInstance("ENCRYPTION_KEYS=" + newKey))
 	assert.Equal(t, "Report 0", user.ListMessages(f.team.ConversationID)[0].Body)
 	assert.Equal(t, "Structure fire", user.GetSnapshot().Incidents[0].Title)
+}
+
+func TestRotationCoversTheLowestClientGeneratedID(t *testing.T) {
+	f := setUp(t, 1)
+	ciphertext, err := f.server.Keyring.Encrypt(uuid.Nil, []byte("Report"))
+	require.NoError(t, err)
+	f.server.Exec("UPDATE messages SET id = $1, body_ciphertext = $2 WHERE sender_id = $3", uuid.Nil, ciphertext, f.user.ID)
+
+	_, err = f.rotate(t.Context(), newKey+","+oldKey)
+
+	require.NoError(t, err)
+	assert.Zero(t, f.server.CountRows(oldMessagesSQL))
 }
 
 func TestInterruptedRotationKeepsItsProgressAndResumes(t *testing.T) {
