@@ -10,12 +10,16 @@ import type { DirectoryService } from '../directory/DirectoryService';
 
 const UNKNOWN_USER_TITLE = 'Unknown user';
 
+/** `?1` is the user's id. Unread messages are counted in two parts, split at the snapshot. */
 const SELECT_CONVERSATION_ROWS = `
   SELECT c.id, c.json, c.last_message_at AS lastMessageAt, c.is_member AS isMember,
          c.read_sequence AS readSequence, d.json AS draftJson,
-         max(0, min(c.snapshot_unread_count, c.snapshot_sequence - c.read_sequence))
+         max(0, min(c.snapshot_unread_count, c.snapshot_sequence - c.read_sequence
+           - (SELECT count(*) FROM messages m
+              WHERE m.conversation_id = c.id AND m.sender_id = ?1
+                AND m.sequence > c.read_sequence AND m.sequence <= c.snapshot_sequence)))
            + (SELECT count(*) FROM messages m
-              WHERE m.conversation_id = c.id AND m.sender_id != ?
+              WHERE m.conversation_id = c.id AND m.sender_id != ?1
                 AND m.sequence > max(c.read_sequence, c.snapshot_sequence)) AS unreadCount,
          (SELECT count(*) FROM messages m INDEXED BY messages_expecting_ack
           WHERE m.conversation_id = c.id AND ${IS_AWAITING_ACK}) AS pendingAckCount,
@@ -69,7 +73,7 @@ export class ConversationReader {
     reader: SqlReader,
     conversationId: string,
   ): Promise<ConversationView | null> {
-    const [conversation] = await this.selectConversations(reader, 'WHERE c.id = ?', [
+    const [conversation] = await this.selectConversations(reader, 'WHERE c.id = ?2', [
       conversationId,
     ]);
     return conversation ?? null;

@@ -116,6 +116,21 @@ describe('unread count', () => {
     expect((await getChannel(newPhone))?.unreadCount).toBe(121);
   });
 
+  it('leaves out own messages when part of a snapshot is read on another device', async () => {
+    const { channelId, marcus, server } = agency;
+    postMessages(3);
+    server.messaging.addMessage(marcus, channelId, 'Copy');
+    const newPhone = await agency.signInPhone(marcus);
+
+    server.messaging.reportReceipt(marcus, {
+      conversationId: channelId,
+      deliveredSequence: 2,
+      readSequence: 2,
+    });
+
+    expect((await getChannel(newPhone))?.unreadCount).toBe(1);
+  });
+
   it('stays 0, with no report, while the conversation is on screen', async () => {
     phone.services.messaging.showConversation(agency.channelId);
     postMessages(2);
