@@ -1,13 +1,12 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-
 import type { FileUpload, FileUploadResponse } from '@/platform/media';
 import type { MediaItem, MediaMetadata, ProblemCode, User } from '@/services/api/schema';
 import { SECOND_MS } from '@/services/time/durations';
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import { createJsonResponse, createProblemResponse } from '../inMemoryServer/http';
 import { stubImageDecoding, THUMBNAIL_BYTES } from './mediaFixtures';
 import type { TestAgency } from './TestAgency';
 import type { TestPhone } from './TestPhone';
+import { createJsonResponse, createProblemResponse } from '../inMemoryServer/http';
 
 /** Adds the media routes to a test agency, over a link whose speed a test controls. */
 export class FakeMediaServer {

@@ -1,10 +1,10 @@
+import type { ImageFile } from '@/platform/media';
+import type { Services } from '@/services/createServices';
+import type { ShareRequest } from '@/services/media/types';
 import { createHash, randomBytes } from 'node:crypto';
 
 import type { FakePlatform } from '@/dev/fakes/createFakePlatform';
 import type { FakeMediaPlatform } from '@/dev/fakes/media';
-import type { ImageFile } from '@/platform/media';
-import type { Services } from '@/services/createServices';
-import type { ShareRequest } from '@/services/media/types';
 
 const MP4_HEADER = Buffer.from('\0\0\0\x14ftypisom\0\0\0\0isom', 'latin1');
 

@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
-
 import type { CameraProps } from '@/platform/media';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 
 import { previewFiles } from './blobFiles';
 import { createCanvasContext, saveCanvas } from './canvasImages';

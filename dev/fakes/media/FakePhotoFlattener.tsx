@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-
 import type { ImageFile, PhotoFlattenerProps } from '@/platform/media';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { previewFiles } from './blobFiles';
 import { createCanvasContext, saveCanvas } from './canvasImages';

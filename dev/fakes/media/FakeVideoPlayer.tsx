@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
-
 import type { VideoPlayerProps } from '@/platform/media';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 
 export function FakeVideoPlayer({
   ref,

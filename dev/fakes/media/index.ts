@@ -1,11 +1,10 @@
-import axios, { type AxiosAdapter } from 'axios';
-
 import type {
   CaptureDevice,
   CapturePermission,
   LibraryItem,
   MediaPlatform,
 } from '@/platform/media';
+import axios, { type AxiosAdapter } from 'axios';
 
 import { createBlobFiles, type FakeTemporaryFiles, previewFiles } from './blobFiles';
 import { convertBlobToJpeg, inspectVideoElement } from './canvasImages';

@@ -5,6 +5,7 @@ import { pickFromLibrary } from './library';
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  VideoExportPreset: { H264_1280x720: 'h264-720p' },
 }));
 jest.mock('./temporaryFiles', () => ({ describeFile: (uri) => ({ uri, sizeBytes: 9 }) }));
 
@@ -57,6 +58,14 @@ it('returns a video, which has no EXIF', async () => {
     position: null,
     recordedAtMs: null,
   });
+});
+
+it('has iOS convert a video to H.264', async () => {
+  await pickAsset({ type: 'video' });
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ videoExportPreset: 'h264-720p' }),
+  );
 });
 
 it('returns null when the user cancels', async () => {

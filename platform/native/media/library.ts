@@ -1,6 +1,7 @@
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
 } from 'expo-image-picker';
 
 import type { LibraryItem } from '@/platform/media';
@@ -36,9 +37,10 @@ export async function pickFromLibrary(): Promise<LibraryItem | null> {
   const result = await launchImageLibraryAsync({
     mediaTypes: ['images', 'videos'],
     exif: true,
-    // Asks iOS for H.264 instead of HEVC, which some Android phones cannot play.
+    // The default on iOS asks for access to the whole library and returns the original, often 4K
+    // HEVC, which is over the size limit and which some Android phones cannot play.
+    videoExportPreset: VideoExportPreset.H264_1280x720,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    shouldDownloadFromNetwork: true,
   });
   const asset = result.assets?.[0];
   if (!asset) return null;
