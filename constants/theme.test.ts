@@ -11,7 +11,8 @@ function getLuminance(color: string, background: string): number {
   const [, , , alpha = 1] = parseChannels(color);
   const weights = [0.2126, 0.7152, 0.0722];
   return weights.reduce((sum, weight, index) => {
-    const value = parseChannels(color)[index]! * alpha + parseChannels(background)[index]! * (1 - alpha);
+    const value =
+      parseChannels(color)[index]! * alpha + parseChannels(background)[index]! * (1 - alpha);
     return sum + weight * (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
   }, 0);
 }
@@ -26,12 +27,16 @@ const TEXT_ON_FILLS = [
     [tone.onFill, tone.fill],
   ]),
   ...[primary, attention].flat().map((fill) => [colors.onBright, fill]),
-  ...[danger, ownBubble, messages, roster, incidents, settings].flat().map((fill) => [colors.title, fill]),
+  ...[danger, ownBubble, messages, roster, incidents, settings]
+    .flat()
+    .map((fill) => [colors.title, fill]),
 ] as [string, string][];
 
 // The browser's accessibility check cannot measure text on a gradient.
 it.each(TEXT_ON_FILLS)('text %s on fill %s meets WCAG AA', (text, fill) => {
   const luminances = [text, fill].map((color) => getLuminance(color, colors.card) + 0.05);
 
-  expect(Math.max(...luminances) / Math.min(...luminances)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  expect(Math.max(...luminances) / Math.min(...luminances)).toBeGreaterThanOrEqual(
+    MIN_TEXT_CONTRAST,
+  );
 });

@@ -67,6 +67,8 @@ export const colors = {
   link: palette.sky400,
   focus: palette.cyan400,
   senderName: palette.indigo300,
+  /** The surface of an alert about the user's own safety. */
+  alarm: palette.red800,
   progress: palette.emerald500,
 
   headerControl: applyOpacity(palette.white, 0.14),

@@ -56,7 +56,9 @@ it('reads again when the database changes during the first read', async () => {
   });
   const unsubscribe = observer.subscribe(jest.fn());
 
-  await phone.services.database.runTransaction(async (transaction) => transaction.markChanged('value'));
+  await phone.services.database.runTransaction(async (transaction) =>
+    transaction.markChanged('value'),
+  );
   finishFirstRead('outdated');
   await flushPromises();
 

@@ -71,16 +71,20 @@ test('a direct conversation starts from a search', async ({ openPhone }) => {
   await expect(getButton(page, /^José Muñoz, You: Need a ladder/)).toBeVisible();
 });
 
-test('a tapped notification opens its conversation', async ({ openPhone, server }) => {
+test('a tapped notification opens its conversation and closes an open sheet', async ({
+  openPhone,
+  server,
+}) => {
   const { page } = await openPhone('rivera');
   const cho = await ApiUser.signIn(server, 'cho');
   const channel = await cho.getConversation('B Shift');
   await cho.sendMessage(channel.id, 'Rehab is at the corner');
-  await getButton(page, 'Settings').click();
+  await getButton(page, 'New message').click();
 
   await page.evaluate((id) => window.readback.platform.notifier.openConversation(id), channel.id);
 
   await expect(getMessage(page, 'Rehab is at the corner')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('scrolling up loads history back to the first message', async ({ openPhone, server }) => {

@@ -33,7 +33,7 @@ export function AccountSwitchDialog({
       icon="people"
       tone="danger"
       title={`Erase ${previousUserName}’s unsent items?`}
-      message={`This phone still holds ${describeUnsentItems(unsentCounts)}. Only ${previousUserName} can send them, by signing in again.`}
+      message={`This phone still holds ${describeUnsentItems(unsentCounts)}, which only ${previousUserName} can send by signing in again.`}
       confirmLabel="Erase and sign in"
       cancelLabel="Keep them"
       isBusy={accountSwitch.isPending}

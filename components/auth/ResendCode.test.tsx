@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { applyChange, renderOnPhone } from '@/dev/testing/renderOnPhone';
+import { applyChange, pressControl, renderOnPhone } from '@/dev/testing/renderOnPhone';
 import { TestAgency } from '@/dev/testing/TestAgency';
 
 import { ResendCode } from './ResendCode';
@@ -23,7 +23,7 @@ it('counts down before it offers a new code', async () => {
 it('sends a new code after 30 s and starts counting again', async () => {
   await applyChange(() => agency.clock.advanceTime(30_000));
 
-  await applyChange(() => fireEvent.press(screen.getByLabelText('Send a new code')));
+  await pressControl('Send a new code');
 
   expect(agency.server.listRequests('POST /auth/code')).toHaveLength(1);
   expect(screen.getByText('New code sent. Send again in 0:30')).toBeOnTheScreen();

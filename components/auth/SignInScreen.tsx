@@ -5,9 +5,9 @@ import { Image, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText, Banner, Button, CenteredPage, TextField } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/contexts/AppContext';
 import { useSessionState } from '@/hooks/session/useSession';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { SignInAddress } from '@/services/session/SignInService';
 
 import { SignedOutNotice } from './SignedOutNotice';

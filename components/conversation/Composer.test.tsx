@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { applyChange, renderOnPhone } from '@/dev/testing/renderOnPhone';
+import { applyChange, pressControl, renderOnPhone } from '@/dev/testing/renderOnPhone';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
@@ -19,8 +19,6 @@ afterEach(() => agency.close());
 
 const typeText = (text: string) =>
   applyChange(() => fireEvent.changeText(screen.getByLabelText('Message'), text));
-const pressControl = (label: string) =>
-  applyChange(() => fireEvent.press(screen.getByLabelText(label)));
 const listSentMessages = () => agency.server.messaging.listMessages(agency.channelId);
 const getDraft = () => phone.services.messaging.getDraft(agency.channelId);
 

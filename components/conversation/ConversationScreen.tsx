@@ -73,7 +73,7 @@ function OpenConversation({ conversation }: { conversation: ConversationView }):
         ) : (
           <Banner
             icon="information-circle"
-            message="You are no longer in this conversation."
+            message="Only members can write here."
             style={[styles.banner, { marginBottom: insets.bottom + spacing.lg }]}
           />
         )}

@@ -6,6 +6,7 @@ import { fontScaleLimits, sizes, spacing } from '@/constants/theme';
 
 const LINE_HEIGHT = 23;
 const VERTICAL_PADDING = 11;
+const FRAME_PADDING = 6;
 const MAX_HEIGHT_FRACTION = 0.16;
 /** A longer placeholder wraps on a narrow phone. */
 const MAX_PLACEHOLDER_TITLE_LENGTH = 10;
@@ -23,6 +24,7 @@ export function MessageInput({
   const { width, height, fontScale } = useWindowDimensions();
   const oneLineHeight =
     LINE_HEIGHT * Math.min(fontScale, fontScaleLimits.content) + 2 * VERTICAL_PADDING;
+  const isEmpty = inputProps.value === '';
   const isTitleShown =
     conversationTitle.length * fontScale <= MAX_PLACEHOLDER_TITLE_LENGTH &&
     width >= sizes.compactWidth;
@@ -34,13 +36,13 @@ export function MessageInput({
       multiline
       placeholder={isTitleShown ? `Message ${conversationTitle}` : 'Message'}
       containerStyle={styles.container}
-      frameStyle={styles.frame}
+      frameStyle={[styles.frame, !isEmpty && styles.filledFrame]}
       style={[
         styles.input,
         // The fixed height shrinks the field again after a send has cleared it.
-        inputProps.value === ''
+        isEmpty
           ? { height: oneLineHeight }
-          : { maxHeight: height * MAX_HEIGHT_FRACTION },
+          : [styles.filledInput, { maxHeight: height * MAX_HEIGHT_FRACTION }],
       ]}
     />
   );
@@ -54,4 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.touchTarget / 2,
   },
   input: { lineHeight: LINE_HEIGHT, paddingVertical: VERTICAL_PADDING },
+  // Part of the padding moves to the frame, so that scrolled text does not touch the border.
+  filledFrame: { paddingVertical: FRAME_PADDING },
+  filledInput: { paddingVertical: VERTICAL_PADDING - FRAME_PADDING },
 });

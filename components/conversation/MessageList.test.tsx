@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { applyChange, renderOnPhone } from '@/dev/testing/renderOnPhone';
+import { applyChange, pressControl, renderOnPhone } from '@/dev/testing/renderOnPhone';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 import type { Message } from '@/services/api/schema';
@@ -60,7 +60,7 @@ it('renders only the acknowledged row after an acknowledgement', async () => {
   await renderList();
   takeRenderedBodies();
 
-  await applyChange(() => fireEvent.press(screen.getByLabelText('Acknowledge')));
+  await pressControl('Acknowledge');
 
   expect(takeRenderedBodies()).toEqual(['Evacuate']);
   expect(screen.getByText('You acknowledged')).toBeOnTheScreen();

@@ -42,16 +42,14 @@ export function ReceivedBubble({ row, commands, onShowAcks }: ReceivedBubbleProp
         isAwaitingAck && styles.awaitingAck,
       ]}
     >
-      {senderLabel !== null && (
-        <View style={styles.line}>
-          <AppText variant="label" color={colors.senderName} style={styles.shrink}>
-            {senderLabel}
-          </AppText>
-          {ackRequired && (
-            <StatusTag tone={isAwaitingAck ? 'attention' : 'neutral'} label="Ack required" />
-          )}
-        </View>
-      )}
+      <View style={styles.line}>
+        <AppText variant="label" color={colors.senderName} style={styles.shrink}>
+          {senderLabel}
+        </AppText>
+        {ackRequired && (
+          <StatusTag tone={isAwaitingAck ? 'attention' : 'neutral'} label="Ack required" />
+        )}
+      </View>
       {message.mediaId && <MediaAttachment mediaId={message.mediaId} media={message.media} />}
       {message.body !== '' && (
         <AppText selectable variant={ackRequired ? 'button' : 'body'}>
@@ -92,6 +90,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: 2,
   },
   shrink: { flexShrink: 1 },
   ackSummary: { marginVertical: -spacing.sm },

@@ -22,7 +22,7 @@ export function LicenseDetails({
   isExpired,
 }: LicenseDetailsProps): ReactElement {
   return (
-    <RowGroup style={styles.group}>
+    <RowGroup>
       <DetailRow label="Agency" value={agencyName} />
       {license && <DetailRow label="License" value={LICENSE_TYPE_LABELS[license.type]} />}
       <DetailRow
@@ -57,7 +57,6 @@ function DetailRow({ label, value }: { label: string; value: ReactNode }): React
 }
 
 const styles = StyleSheet.create({
-  group: { marginTop: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,7 +11,12 @@ it.each<[LicenseType, Date, RegExp]>([
   ['annual', new Date(2027, 0, 11, 11, 30), /^Annual license expires today at 11:30/],
   ['pilot', new Date(2027, 0, 12, 8, 15), /^Pilot license ends tomorrow at 0?8:15/],
 ])('describes a %s license that expires at %s', (type, expiry, expectedText) => {
-  const license = { agencyId: 'a', type, status: 'active', expiresAt: expiry.toISOString() } as const;
+  const license = {
+    agencyId: 'a',
+    type,
+    status: 'active',
+    expiresAt: expiry.toISOString(),
+  } as const;
 
   const warning = getLicenseWarning(license, NOW.getTime());
 

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { AlertObstacleBanner } from '@/components/settings/AlertObstacleBanner';
+import { FailedUpdatesBanner } from '@/components/settings/FailedUpdatesBanner';
 import { SetupOffer } from '@/components/settings/SetupOffer';
 import { LoadingState } from '@/components/status/LoadingState';
 import { StatusBanners } from '@/components/status/StatusBanners';
@@ -40,6 +41,7 @@ export function MessagesScreen(): ReactElement {
   const banners = (
     <>
       <StatusBanners offlineMessage="Offline. Messages will send when you reconnect." />
+      <FailedUpdatesBanner style={styles.banner} />
       <AlertObstacleBanner style={styles.banner} />
     </>
   );
@@ -102,7 +104,9 @@ function NoConversations({ onNewMessage }: { onNewMessage: () => void }): ReactE
   }
 
   if (!hasSnapshot || !query.isSuccess) {
-    return <LoadingState subject="your messages" hasFailed={query.isError} onRetry={retryLoading} />;
+    return (
+      <LoadingState subject="your messages" hasFailed={query.isError} onRetry={retryLoading} />
+    );
   }
   return (
     <EmptyState

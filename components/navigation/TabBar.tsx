@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Gradient, Icon, Touchable, type IconName } from '@/components/ui';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { usePlatform } from '@/contexts/AppContext';
 import { useMessagesBadge } from '@/hooks/messaging/useMessagesBadge';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTabBarOffset } from '@/hooks/useTabBarInset';
 
 import { TabButton } from './TabButton';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, GradientHeader, IconButton } from '@/components/ui';
 import { colors, fonts, fontScaleLimits, spacing, type GradientName } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useAccount } from '@/hooks/session/useSession';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { TrackingPill } from './TrackingPill';
 

@@ -4,7 +4,6 @@ import { SignOutDialog } from '@/components/auth/SignOutDialog';
 import { LICENSE_TYPE_LABELS } from '@/components/license/licenseText';
 import { IconTile, Row, RowGroup, SectionLabel, StatusTag } from '@/components/ui';
 import { tones } from '@/constants/theme';
-import { useFailedUpdateCount } from '@/hooks/settings/useFailedUpdates';
 import { useTeams } from '@/hooks/useDirectory';
 import { useNow } from '@/hooks/useNow';
 import type { License } from '@/services/api/schema';
@@ -13,15 +12,12 @@ import { getLicenseWarning } from '@/services/license/licenseRules';
 import type { SignedInState } from '@/services/session/types';
 import { MINUTE_MS } from '@/services/time/durations';
 
-import { FailedUpdatesRow } from './FailedUpdatesRow';
-
 export function AccountSection({ account }: { account: SignedInState }): ReactElement {
   const { agency, email, license, user } = account;
   const teams = useTeams().data ?? [];
   const teamNames = teams
     .filter(({ memberIds }) => memberIds.includes(user.id))
     .map(({ name }) => name);
-  const failedUpdateCount = useFailedUpdateCount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <>
@@ -33,7 +29,6 @@ export function AccountSection({ account }: { account: SignedInState }): ReactEl
           leading={<IconTile icon="shield" tone="brand" />}
         />
         {license && <LicenseRow license={license} />}
-        {failedUpdateCount > 0 && <FailedUpdatesRow count={failedUpdateCount} />}
         <Row
           title="Sign out"
           titleColor={tones.danger.text}
@@ -48,11 +43,14 @@ export function AccountSection({ account }: { account: SignedInState }): ReactEl
 
 function LicenseRow({ license }: { license: License }): ReactElement {
   const warning = getLicenseWarning(license, useNow(MINUTE_MS));
-  const formatExpiry = warning ? formatDateTime : formatDate;
   return (
     <Row
       title={`${LICENSE_TYPE_LABELS[license.type]} license`}
-      subtitle={`Valid until ${formatExpiry(license.expiresAt)}`}
+      subtitle={
+        warning
+          ? `Ends ${formatDateTime(license.expiresAt)}`
+          : `Valid until ${formatDate(license.expiresAt)}`
+      }
       leading={<IconTile icon="ribbon" tone={warning ? 'attention' : 'info'} />}
       trailing={
         warning && (

@@ -29,7 +29,7 @@ export function AlertsSection(): ReactElement {
 
   function describeTest(): string {
     if (test.isError) return 'The test alert could not be shown.';
-    if (!test.isSuccess) return isReady ? 'They reach you with the app closed.' : 'See why below.';
+    if (!test.isSuccess) return isReady ? 'Also with the app closed' : 'See why below';
     return obstacles.includes('notificationsOff')
       ? 'Test blocked: notifications are off.'
       : 'Test sent. Nothing? Check Do Not Disturb.';

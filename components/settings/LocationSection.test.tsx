@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '@/dev/fakes/createFakePlatform';
-import { applyChange, renderOnPhone } from '@/dev/testing/renderOnPhone';
+import { applyChange, pressControl, renderOnPhone } from '@/dev/testing/renderOnPhone';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 import type { LocationPermission } from '@/platform/location';
@@ -24,9 +24,6 @@ async function renderSection(permission: Partial<LocationPermission>): Promise<T
   await renderOnPhone(phone, <LocationSection />);
   return phone;
 }
-
-const pressControl = (label: string) =>
-  applyChange(() => fireEvent.press(screen.getByLabelText(label)));
 
 it('explains why before the system asks for location', async () => {
   const { platform } = await renderSection({ access: 'undetermined' });

@@ -29,7 +29,7 @@ function describeSharing(
   lastSentAtMs: number | null,
   nowMs: number,
 ): string {
-  if (status === 'off') return 'Off. Your team can’t see you move.';
+  if (status === 'off') return 'Not sharing';
   if (status !== 'running') return 'On, but not sharing';
   return lastSentAtMs === null
     ? 'Waiting for a position'

@@ -10,6 +10,7 @@ import { formatRole, joinDetails } from '@/services/format';
 
 import { AccountSection } from './AccountSection';
 import { AlertsSection } from './AlertsSection';
+import { FailedUpdatesSection } from './FailedUpdatesSection';
 import { LocationSection } from './LocationSection';
 import { WatchSection } from './WatchSection';
 
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement | null {
           message="Offline. Changes apply now and reach command when you reconnect."
           style={styles.banner}
         />
+        <FailedUpdatesSection />
         <LocationSection />
         <AlertsSection />
         <WatchSection />

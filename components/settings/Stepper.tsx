@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 interface StepperProps {
   label: string;
@@ -14,8 +15,9 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, unit, step, range, onChange }: StepperProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       <AppText color={colors.title} style={styles.label}>
         {label}
       </AppText>
@@ -27,7 +29,12 @@ export function Stepper({ label, value, unit, step, range, onChange }: StepperPr
           disabled={value <= range.min}
           onPress={() => onChange(Math.max(range.min, value - step))}
         />
-        <AppText aria-live="polite" variant="bodyStrong" align="center" style={styles.value}>
+        <AppText
+          aria-live="polite"
+          variant="bodyStrong"
+          align="center"
+          style={isCompact ? styles.compactValue : styles.value}
+        >
           {value} {unit}
         </AppText>
         <IconButton
@@ -54,4 +61,6 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { minWidth: 80 },
+  compactRow: { paddingLeft: spacing.md, paddingRight: spacing.sm },
+  compactValue: { minWidth: 66, fontSize: 14 },
 });

@@ -4,14 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText, Button, Card, IconTile, type IconName } from '@/components/ui';
-import { shadows, spacing, tones, type Tone } from '@/constants/theme';
+import { colors, shadows, spacing, tones, type Tone } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
 import { useCommand } from '@/hooks/useCommand';
 import { formatInterval } from '@/services/format';
 import { describeHeartRateAlert, HEART_RATE_ALERT_TITLES } from '@/services/heartRate/alertContent';
 import { LOW_BATTERY_PCT } from '@/services/tracking/lowBattery';
 
-/** Floats over any signed-in screen. It is not modal, so it never stands between user and order. */
+/** Floats over any signed-in screen. It is not modal, so orders can still be read and answered. */
 export function Prompts(): ReactElement | null {
   const { heartRate, lowBattery } = useServices();
   const { runCommand } = useCommand();
@@ -75,7 +75,11 @@ function PromptCard({ icon, tone, title, message, children }: PromptCardProps): 
     <Card
       role="alert"
       aria-live="assertive"
-      style={[styles.card, { top, borderColor: tones[tone].fill }]}
+      style={[
+        styles.card,
+        { top, borderColor: tones[tone].fill },
+        tone === 'danger' && styles.alarm,
+      ]}
     >
       <ScrollView bounces={false} contentContainerStyle={styles.summary}>
         <IconTile icon={icon} tone={tone} size={48} shape="circle" />
@@ -83,7 +87,7 @@ function PromptCard({ icon, tone, title, message, children }: PromptCardProps): 
           <AppText role="heading" variant="cardTitle">
             {title}
           </AppText>
-          <AppText variant="secondary" color={tones.neutral.text}>
+          <AppText variant="secondary" color={colors.body}>
             {message}
           </AppText>
         </View>
@@ -102,6 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     boxShadow: shadows.floating,
   },
+  alarm: { backgroundColor: colors.alarm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },

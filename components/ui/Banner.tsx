@@ -4,8 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, fonts, radii, spacing, tones, type Tone } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { Chip } from './Chip';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+
+const MIN_MESSAGE_WIDTH = 168;
 
 export interface BannerProps {
   message: string;
@@ -31,16 +33,12 @@ export function Banner({
     <View role="alert" style={[!isFlush && styles.framed, { borderColor: border }, style]}>
       <View style={[styles.content, { backgroundColor: tint }]}>
         <Icon name={icon} size={18} color={text} />
-        <AppText variant="secondary" color={text} style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="label" color={colors.title} align="center" style={styles.actionLabel}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
+        <View style={styles.body}>
+          <AppText variant="secondary" color={text} style={styles.message}>
+            {message}
+          </AppText>
+          {action && <Chip label={action.label} onPress={action.onPress} />}
+        </View>
       </View>
     </View>
   );
@@ -57,9 +55,22 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm + 2,
-    paddingHorizontal: spacing.md + 2,
+    paddingLeft: spacing.md + 2,
+    paddingRight: spacing.sm + 2,
   },
-  message: { flex: 1, fontFamily: fonts.medium, paddingVertical: spacing.sm + 2 },
-  action: { maxWidth: '36%', justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  // The action moves under the message when both do not fit on one line.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_MESSAGE_WIDTH,
+    fontFamily: fonts.medium,
+    paddingVertical: spacing.sm + 2,
+  },
 });

@@ -74,13 +74,13 @@ export function ErrorState({
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: 6 },
-  message: { maxWidth: '100%', width: 320 },
+  hero: { alignSelf: 'stretch', alignItems: 'center', gap: 6, paddingBottom: spacing.sm },
+  message: { maxWidth: 320 },
   state: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xl,
+    gap: spacing.md,
     padding: spacing.lg,
   },
 });

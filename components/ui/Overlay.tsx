@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,7 +10,7 @@ import { colors } from '@/constants/theme';
 interface OverlayProps {
   isVisible: boolean;
   label: string;
-  /** Called for a tap on the scrim and for Android's back button. */
+  /** Called for a tap on the scrim, for Android's back button and when the screen is left. */
   onClose: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -24,6 +25,13 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const navigation = use(NavigationContext);
+  // A modal would otherwise stay above the conversation that a tapped notification opens.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isVisible, navigation, onClose],
+  );
+
   return (
     <Modal
       visible={isVisible}

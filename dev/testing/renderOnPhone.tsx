@@ -1,14 +1,14 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
-
 import { AppProviders } from '@/contexts/AppProviders';
 import { createQueryClient } from '@/contexts/createQueryClient';
+import { notifyManager } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 
+
+import type { TestPhone } from './TestPhone';
 import { flushPromises } from '../fakes/clock';
 import { fakeMapViews } from '../fakes/map';
 import { fakeMediaViews } from '../fakes/media/views';
-import type { TestPhone } from './TestPhone';
 
 /** Runs `change`, then lets the services, the queries and React finish reacting to it. */
 export function applyChange(change: () => unknown): Promise<void> {
@@ -16,6 +16,10 @@ export function applyChange(change: () => unknown): Promise<void> {
     await change();
     await flushPromises();
   });
+}
+
+export function pressControl(label: string): Promise<void> {
+  return applyChange(() => fireEvent.press(screen.getByLabelText(label)));
 }
 
 /** Renders `element` inside the app's providers, on the services of `phone`. */

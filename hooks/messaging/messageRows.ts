@@ -8,13 +8,12 @@ export interface MessageRow {
   message: MessageView;
   /** Set on the first message of each day. */
   dayTimestamp: string | null;
-  /** Null when the previous message shows the same sender. */
-  senderLabel: string | null;
+  senderLabel: string;
   /** The short names of those who have acknowledged, without the user's own. */
   ackNames: string[];
 }
 
-export function describeSender(message: MessageView, sender: User | undefined): string {
+function describeSender(message: MessageView, sender: User | undefined): string {
   const position = sender?.role === 'commander' ? formatRole(sender.role) : sender?.unit;
   return joinDetails(message.senderName, position);
 }
@@ -28,16 +27,11 @@ export function createMessageRows(
     const previous = messages[index - 1];
     const isNewDay =
       !previous || countCalendarDays(getListTime(previous), getListTime(message)) > 0;
-    const isContinuation =
-      !isNewDay && previous.senderId === message.senderId && !message.ackRequired;
     return {
       id: message.id,
       message,
       dayTimestamp: isNewDay ? getListTime(message) : null,
-      senderLabel:
-        message.isOwn || isContinuation
-          ? null
-          : describeSender(message, usersById.get(message.senderId)),
+      senderLabel: describeSender(message, usersById.get(message.senderId)),
       ackNames: message.acks
         .filter(({ userId }) => userId !== message.ownAck?.userId)
         .map(({ userId }) => getShortName(usersById.get(userId)?.displayName ?? 'Teammate')),

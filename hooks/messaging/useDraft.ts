@@ -1,6 +1,6 @@
 import {
+  useCallback,
   useEffect,
-  useEffectEvent,
   useRef,
   useState,
   type Dispatch,
@@ -22,27 +22,27 @@ export function useDraft(
   const { appState, clock } = usePlatform();
   const { messaging, tasks } = useServices();
   const [draft, setDraft] = useState(initialDraft ?? EMPTY_DRAFT);
+  const latestDraft = useRef(draft);
   const savedDraft = useRef(draft);
 
-  const saveDraft = useEffectEvent(() => {
-    if (draft === savedDraft.current) return;
-    savedDraft.current = draft;
-    void tasks.run('ui.saveDraft', () => messaging.saveDraft(conversationId, draft));
-  });
+  const saveDraft = useCallback(() => {
+    if (latestDraft.current === savedDraft.current) return;
+    savedDraft.current = latestDraft.current;
+    void tasks.run('ui.saveDraft', () => messaging.saveDraft(conversationId, latestDraft.current));
+  }, [conversationId, messaging, tasks]);
 
   useEffect(() => {
-    // A sent message must not come back as a draft if the process ends during the delay.
-    if (draft.body === '') return saveDraft();
-    return clock.setTimer(() => saveDraft(), SAVE_DELAY_MS);
-  }, [clock, draft]);
+    latestDraft.current = draft;
+    return clock.setTimer(saveDraft, SAVE_DELAY_MS);
+  }, [clock, draft, saveDraft]);
 
   useEffect(() => {
-    const unsubscribe = appState.onForegroundChange(() => saveDraft());
+    const unsubscribe = appState.onForegroundChange(saveDraft);
     return () => {
       unsubscribe();
       saveDraft();
     };
-  }, [appState]);
+  }, [appState, saveDraft]);
 
   return [draft, setDraft];
 }

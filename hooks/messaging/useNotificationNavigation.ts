@@ -1,5 +1,5 @@
 import { usePathname, useRouter } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { usePlatform } from '@/contexts/AppContext';
 
@@ -9,9 +9,12 @@ export function useNotificationNavigation(): void {
   const router = useRouter();
   const pathname = usePathname();
 
-  const openConversation = useEffectEvent((conversationId: string) => {
-    const path = `/conversation/${encodeURIComponent(conversationId)}`;
-    if (path !== pathname) router.push(path);
-  });
-  useEffect(() => notifier.onConversationOpen((id) => openConversation(id)), [notifier]);
+  useEffect(
+    () =>
+      notifier.onConversationOpen((conversationId) => {
+        const path = `/conversation/${encodeURIComponent(conversationId)}`;
+        if (path !== pathname) router.push(path);
+      }),
+    [notifier, pathname, router],
+  );
 }

@@ -1,5 +1,13 @@
+import {
+  formatAge,
+  formatCompactAge,
+  formatDay,
+  formatInterval,
+  getInitials,
+  getShortName,
+  matchesSearch,
+} from '.';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
-import { formatAge, formatCompactAge, formatDay, formatInterval, getInitials, matchesSearch } from '.';
 
 const NOW_MS = new Date(2027, 0, 11, 0, 30).getTime();
 
@@ -34,6 +42,13 @@ it.each([
 ])('takes the initials of "%s"', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
 });
+
+it.each(['Dana Cho', 'Cho, Dana', 'Dana Cho III', 'Dana Cho, Jr.'])(
+  'shortens "%s" to the family name',
+  (name) => {
+    expect(getShortName(name)).toBe('Cho');
+  },
+);
 
 it.each([
   ['munoz', true],

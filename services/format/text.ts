@@ -6,20 +6,23 @@ const ROLE_LABELS: Record<Role, string> = {
   admin: 'Administrator',
 };
 
+const NAME_SUFFIX = /,?\s+(Jr|Sr|II|III|IV)\.?$/;
+
 function splitWords(text: string): string[] {
   return text.split(/\s+/).filter((word) => word !== '');
 }
 
 /** The first code point of the first and the last word. */
 export function getInitials(name: string): string {
-  const words = splitWords(name);
+  const words = splitWords(name.replace(NAME_SUFFIX, ''));
   const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
   return outerWords.map((word) => [...word][0]?.toLocaleUpperCase()).join('');
 }
 
-/** The last word of `name`, which is how crews address each other. */
+/** The family name, which is how crews address each other. Rosters also write "Cho, Dana". */
 export function getShortName(name: string): string {
-  return splitWords(name).at(-1) ?? name;
+  const [beforeComma = ''] = name.replace(NAME_SUFFIX, '').split(',');
+  return splitWords(beforeComma).at(-1) ?? name;
 }
 
 export function formatRole(role: Role): string {
