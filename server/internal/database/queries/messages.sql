@@ -5,15 +5,21 @@ INSERT INTO messages (
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15);
 
 -- Not restricted by agency, because a client-generated id can collide with that of any agency.
+-- The subquery forces an index lookup per id. With `id = ANY`, a connection that prepared the
+-- statement while the table was small keeps scanning all of it until the next ANALYZE.
 -- name: ListExistingMessageIDs :many
-SELECT id FROM messages WHERE id = ANY (@ids::uuid[]);
+SELECT requested.id::uuid FROM (SELECT unnest(@ids::uuid[]) AS id) AS requested
+WHERE (SELECT true FROM messages WHERE messages.id = requested.id);
 
+-- LIMIT forces an index lookup per id, as in ListExistingMessageIDs.
 -- name: ListMessagesByID :many
-SELECT id, conversation_id, sequence, sender_id, sender_kind, sender_name, body_ciphertext, ack_required,
-    is_silent, is_delivered, media_id, created_at, received_at, ack_closed_at,
-    (CASE WHEN ack_required THEN recipient_ids END)::uuid[] AS ack_recipient_ids
-FROM messages
-WHERE agency_id = @agency_id AND id = ANY (@ids::uuid[]);
+SELECT found.* FROM (SELECT unnest(@ids::uuid[]) AS id) AS requested
+CROSS JOIN LATERAL (
+    SELECT messages.id, conversation_id, sequence, sender_id, sender_kind, sender_name, body_ciphertext, ack_required,
+        is_silent, is_delivered, media_id, created_at, received_at, ack_closed_at,
+        (CASE WHEN ack_required THEN recipient_ids END)::uuid[] AS ack_recipient_ids
+    FROM messages WHERE messages.id = requested.id AND agency_id = @agency_id LIMIT 1
+) AS found;
 
 -- name: ListMessageHistoryIDs :many
 SELECT id FROM messages
