@@ -46,7 +46,7 @@ test('no deep link gets past License Blocked', async ({ openPhone, server }) => 
   }
 });
 
-test('a suspension closes the open screen, and neither Back nor a notification reopens it', async ({
+test('a suspension closes the open screen, and neither history nor a notification reopens it', async ({
   openPhone,
   server,
 }) => {
@@ -60,7 +60,8 @@ test('a suspension closes the open screen, and neither Back nor a notification r
     (id) => window.readback.platform.notifier.openConversation(id),
     conversationId,
   );
-  await page.goBack();
+  // The conversation is now the next entry in the browser's history.
+  await page.goForward();
 
   await expect(getText(page, 'License suspended')).toBeVisible();
   await expect(getComposer(page)).toHaveCount(0);

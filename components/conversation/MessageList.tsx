@@ -125,7 +125,9 @@ export function MessageList({ conversationId, ref }: MessageListProps): ReactEle
             <HistoryHeader hasFailed={hasLoadFailed} onRetry={loadOlderMessages} />
           ) : null
         }
-        ListFooterComponent={<UploadBubbles conversationId={conversationId} />}
+        ListFooterComponent={
+          <UploadBubbles conversationId={conversationId} onResize={keepEndVisible} />
+        }
         ListFooterComponentStyle={styles.footer}
       />
       <PendingAckBar conversationId={conversationId} visibleMessageIds={visibleIds} />

@@ -26,7 +26,14 @@ export function OwnBubble({ message, onShowAcks }: OwnBubbleProps): ReactElement
   const { label, icon } = DELIVERY_STATES[message.deliveryState];
   const isStored = message.sequence !== null;
   return (
-    <Gradient name="ownBubble" style={[bubbleStyles.bubble, bubbleStyles.own]}>
+    <Gradient
+      name="ownBubble"
+      style={[
+        bubbleStyles.bubble,
+        bubbleStyles.own,
+        message.mediaId !== null && bubbleStyles.withMedia,
+      ]}
+    >
       {message.mediaId && <MediaAttachment mediaId={message.mediaId} media={message.media} />}
       {message.body !== '' && (
         <AppText selectable color={colors.title}>

@@ -38,6 +38,7 @@ export function ReceivedBubble({ row, commands, onShowAcks }: ReceivedBubbleProp
       style={[
         bubbleStyles.bubble,
         bubbleStyles.received,
+        message.mediaId !== null && bubbleStyles.withMedia,
         ackRequired && [styles.ackRequired, isCompact && styles.fullWidth],
         isAwaitingAck && styles.awaitingAck,
       ]}

@@ -9,7 +9,8 @@ const DAYS_PER_WEEK = 7;
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
 const DATE_OPTIONS = { year: 'numeric', month: 'short', day: 'numeric' } as const;
 
-function getAgeMs(instant: Instant, nowMs: number): number {
+/** Never negative, even for an instant from a clock that is ahead. */
+export function getAgeMs(instant: Instant, nowMs: number): number {
   return Math.max(0, nowMs - new Date(instant).getTime());
 }
 
