@@ -81,3 +81,17 @@ test('Retry reports an unchanged license, then opens Messages after a renewal', 
 
   await expect(getText(page, 'Pilot license ends in 9 days')).toBeVisible();
 });
+
+test('a change to a valid license leaves the open screen as it is', async ({
+  openPhone,
+  server,
+}) => {
+  const { page } = await openPhone('rivera');
+  await getButton(page, 'New message').click();
+  await page.getByRole('searchbox').fill('Ward');
+
+  await setLicense(server, 'HARBOR', { type: 'annual', status: 'active', daysLeft: 5 });
+
+  await expect(getText(page, 'Annual license expires in 5 days')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('Ward');
+});

@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/errors/ErrorBoundary';
 import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
@@ -22,6 +22,9 @@ const FONT_SOURCES = {
   [fonts.bold]: Poppins_700Bold,
   ...Ionicons.font,
 };
+
+// Each render of ExpoRoot rebuilds the route components, which remounts every open screen.
+const StableExpoRoot = memo(ExpoRoot);
 
 interface AppRootProps {
   routes: ComponentProps<typeof ExpoRoot>['context'];
@@ -47,7 +50,7 @@ export function AppRoot({ routes }: AppRootProps): ReactElement | null {
           <StorageErrorScreen />
         ) : (
           // Recovery starts at Messages: the link that launched the app may be what failed.
-          <ExpoRoot context={routes} location={hasRecovered ? '/' : undefined} />
+          <StableExpoRoot context={routes} location={hasRecovered ? '/' : undefined} />
         )}
       </ErrorBoundary>
       <StatusBar style="light" />
