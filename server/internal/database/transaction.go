@@ -9,6 +9,9 @@ import (
 	"readback/internal/database/store"
 )
 
+// writeOptions makes PostgreSQL release the locks of an instance that freezes or loses its network.
+var writeOptions = pgx.TxOptions{BeginQuery: "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '20s'"}
+
 // Tx is an open transaction with the generated queries bound to it.
 type Tx struct {
 	*store.Queries
@@ -26,7 +29,7 @@ func (tx *Tx) AfterCommit(callback func()) {
 // must learn of uses eventlog.Log.Append instead.
 func Write(ctx context.Context, pool *pgxpool.Pool, change func(tx *Tx) error) error {
 	var tx Tx
-	err := pgx.BeginFunc(ctx, pool, func(connection pgx.Tx) error {
+	err := pgx.BeginTxFunc(ctx, pool, writeOptions, func(connection pgx.Tx) error {
 		tx = Tx{Queries: store.New(connection), Connection: connection}
 		return change(&tx)
 	})

@@ -95,11 +95,13 @@ func isTemporaryFailure(err error) bool {
 		return true
 	}
 	if postgresErr, isPostgresErr := errors.AsType[*pgconn.PgError](err); isPostgresErr {
-		// SQLSTATE classes: connection, rollback, resources, operator intervention; and a read-only standby.
-		return slices.Contains([]string{"08", "40", "53", "57"}, postgresErr.Code[:2]) || postgresErr.Code == "25006"
+		// SQLSTATE classes: connection, rollback, resources, operator intervention; then a read-only standby
+		// and the idle transaction timeout.
+		return slices.Contains([]string{"08", "40", "53", "57"}, postgresErr.Code[:2]) || postgresErr.Code == "25006" || postgresErr.Code == "25P03"
 	}
 	_, isNetworkErr := errors.AsType[net.Error](err)
-	return isNetworkErr || pgconn.SafeToRetry(err) || errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled)
+	return isNetworkErr || pgconn.SafeToRetry(err) || errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled)
 }
 
 // isBodyReadError reports whether the body was too large or stalled, rather than malformed.
