@@ -83,7 +83,12 @@ export const ItemMarker = memo(function ItemMarker({
               {label}
             </AppText>
             {!!labelDetail && (
-              <AppText variant="captionStrong" color={colors.title} allowFontScaling={false}>
+              <AppText
+                variant="captionStrong"
+                color={colors.title}
+                allowFontScaling={false}
+                style={styles.labelDetail}
+              >
                 · {labelDetail}
               </AppText>
             )}
@@ -128,4 +133,5 @@ const styles = StyleSheet.create({
     backgroundColor: mapColors.labelBackground,
   },
   labelText: { flexShrink: 1 },
+  labelDetail: { flexShrink: 0 },
 });

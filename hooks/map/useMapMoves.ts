@@ -15,6 +15,8 @@ import type { MapSelection } from './useMapSelection';
 
 /** A few blocks: close enough to read street names. */
 const STREET_WIDTH_M = 600;
+/** Points around a centered circle or area, whose edge has no marker to make room for. */
+const AREA_PADDING = 16;
 
 interface MapMovesOptions {
   camera: MapCameraState;
@@ -91,7 +93,7 @@ export function useMapMoves({
       revealed.current = { selection, mapHeight: frame.height };
       const cardFrame = { ...frame, coveredBottom };
       if (selection?.shouldCenter) {
-        showCoordinates(getItemBounds(item), cardFrame);
+        showCoordinates(getItemBounds(item), { ...cardFrame, padding: AREA_PADDING });
       } else if (isCoveredAtBottom(item, camera.region, cardFrame)) {
         const center = { lat: item.lat, lon: camera.region.lon };
         showCoordinates([center], cardFrame, getRegionWidthM(camera.region));

@@ -2,11 +2,12 @@ import type { IncidentPriority } from '@/services/api/schema';
 import {
   formatCount,
   formatDuration,
+  getAgeMs,
   getInitials,
   getShortName,
   joinDetails,
 } from '@/services/format';
-import { getAgeMs, isApproximate } from '@/services/positions/freshness';
+import { isApproximate } from '@/services/positions/freshness';
 
 import { getMediaTypeLabel, getVehicleName, type MapItem } from './mapItems';
 

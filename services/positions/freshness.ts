@@ -1,4 +1,5 @@
 import type { LocationFix, TrackingState, Vehicle } from '@/services/api/schema';
+import { getAgeMs } from '@/services/format';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/services/time/durations';
 
 export type Freshness = 'fresh' | 'stale' | 'expired';
@@ -9,11 +10,6 @@ const EXPIRY_AGE_MS = DAY_MS;
 const VEHICLE_STALE_AGE_MS = 5 * MINUTE_MS;
 const APPROXIMATE_ACCURACY_M = 100;
 const LOW_BATTERY_PCT = 15;
-
-/** Never negative: the server accepts a fix that is up to two minutes in the future. */
-export function getAgeMs(recordedAt: string, nowMs: number): number {
-  return Math.max(0, nowMs - Date.parse(recordedAt));
-}
 
 function getFreshness(ageMs: number, staleAgeMs: number): Freshness {
   if (ageMs > EXPIRY_AGE_MS) return 'expired';

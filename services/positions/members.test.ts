@@ -1,8 +1,9 @@
 import { createResponder, createTrackingState, toTimestamp } from '@/dev/testing/mapFixtures';
 import type { TrackingState } from '@/services/api/schema';
+import { getAgeMs } from '@/services/format';
 import { DAY_MS, MINUTE_MS } from '@/services/time/durations';
 
-import { getAgeMs, isApproximate, isBatteryLow } from './freshness';
+import { isApproximate, isBatteryLow } from './freshness';
 import { createMember, listMembers, type Member } from './members';
 import { selectOwnPosition } from './ownPosition';
 

@@ -1,7 +1,6 @@
 import type { LocationFix } from '@/services/api/schema';
+import { getAgeMs } from '@/services/format';
 import { MINUTE_MS } from '@/services/time/durations';
-
-import { getAgeMs } from './freshness';
 
 export type OwnPosition = Pick<LocationFix, 'lat' | 'lon' | 'accuracyM' | 'heading'>;
 export type OwnFix = OwnPosition & Pick<LocationFix, 'recordedAt'>;
