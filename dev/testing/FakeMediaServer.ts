@@ -8,6 +8,15 @@ import type { TestAgency } from './TestAgency';
 import type { TestPhone } from './TestPhone';
 import { createJsonResponse, createProblemResponse } from '../inMemoryServer/http';
 
+/** React Native's type of FormData, which hides Node's, has no `get`. */
+async function parseMultipart(
+  body: Blob,
+  headers: Record<string, string>,
+): Promise<Pick<Map<string, Blob | string>, 'get'>> {
+  const form: unknown = await new Response(body, { headers }).formData();
+  return form as Map<string, Blob | string>;
+}
+
 /** Adds the media routes to a test agency, over a link whose speed a test controls. */
 export class FakeMediaServer {
   readonly items = new Map<string, MediaItem>();
@@ -84,7 +93,7 @@ export class FakeMediaServer {
     upload: FileUpload,
   ): Promise<FileUploadResponse> {
     const blob = phone.platform.media.files.getBlob(upload.body);
-    const form = await new Response(blob, { headers: upload.headers }).formData();
+    const form = await parseMultipart(blob, upload.headers);
     const file = new Uint8Array(await (form.get('file') as Blob).arrayBuffer());
     this.uploadCount += 1;
     for (let sentBytes = 0; sentBytes < blob.size;) {
