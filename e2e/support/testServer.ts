@@ -8,6 +8,7 @@ import { startDevServer, type DevServer } from '@/dev/server/startDevServer';
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/postgres';
 
 export interface TestServer extends DevServer {
+  readonly databaseUrl: string;
   readonly logLines: string[];
 }
 
@@ -35,6 +36,7 @@ export async function startTestServer(): Promise<TestServer> {
 
   return {
     ...server,
+    databaseUrl: databaseUrl.href,
     logLines,
     async stop() {
       await server.stop();
