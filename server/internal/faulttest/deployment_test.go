@@ -136,7 +136,7 @@ func (d *deployment) blockWrites() (unblock func()) {
 	require.NoError(d.t, err)
 	unblock = sync.OnceFunc(func() { require.NoError(d.t, connection.PgConn().Conn().Close()) })
 	d.t.Cleanup(unblock)
-	_, err = connection.Exec(d.t.Context(), "SET idle_in_transaction_session_timeout = 0; BEGIN; SELECT FROM event_counters FOR UPDATE")
+	_, err = connection.Exec(d.t.Context(), "BEGIN; SELECT FROM event_counters FOR UPDATE")
 	require.NoError(d.t, err)
 	return unblock
 }

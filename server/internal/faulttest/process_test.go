@@ -29,7 +29,7 @@ func TestMain(m *testing.M) {
 	}
 	defer os.RemoveAll(directory)
 	binaryPath = filepath.Join(directory, "readback")
-	if output, err := exec.Command("go", "build", "-o", binaryPath, "readback/cmd/readback").CombinedOutput(); err != nil {
+	if output, err := exec.Command("go", "build", "-buildvcs=false", "-o", binaryPath, "readback/cmd/readback").CombinedOutput(); err != nil {
 		log.Panicf("build readback: %v\n%s", err, output)
 	}
 	m.Run()
