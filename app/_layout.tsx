@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ScreenErrorBoundary } from '@/components/errors/ScreenErrorBoundary';
 import { Prompts } from '@/components/status/Prompts';
 import { colors } from '@/constants/theme';
 import { useSessionState } from '@/hooks/session/useSession';
@@ -21,6 +22,7 @@ export default function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <Stack
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         <Stack.Protected guard={status === 'active'}>

@@ -5,7 +5,7 @@ import type { CrashReporter } from '@/platform/crashReporter';
 
 interface ErrorBoundaryProps {
   crashReporter: CrashReporter;
-  onRecover: () => void;
+  onRecover?: () => void;
   children: ReactNode;
 }
 
@@ -22,7 +22,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   }
 
   private readonly recoverFromError = (): void => {
-    this.props.onRecover();
+    this.props.onRecover?.();
     this.setState({ hasError: false });
   };
 

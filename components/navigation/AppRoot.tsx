@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { memo, useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { memo, useEffect, type ComponentProps, type ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/errors/ErrorBoundary';
 import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
@@ -35,7 +35,6 @@ export function AppRoot({ routes }: AppRootProps): ReactElement | null {
   const { crashReporter } = usePlatform();
   const { status } = useSessionState();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const [hasRecovered, setHasRecovered] = useState(false);
   const isReady = (areFontsLoaded || fontError !== null) && status !== 'starting';
 
   useEffect(() => {
@@ -45,13 +44,8 @@ export function AppRoot({ routes }: AppRootProps): ReactElement | null {
   if (!isReady) return null;
   return (
     <>
-      <ErrorBoundary crashReporter={crashReporter} onRecover={() => setHasRecovered(true)}>
-        {status === 'storageError' ? (
-          <StorageErrorScreen />
-        ) : (
-          // Recovery starts at Messages: the link that launched the app may be what failed.
-          <StableExpoRoot context={routes} location={hasRecovered ? '/' : undefined} />
-        )}
+      <ErrorBoundary crashReporter={crashReporter}>
+        {status === 'storageError' ? <StorageErrorScreen /> : <StableExpoRoot context={routes} />}
       </ErrorBoundary>
       <StatusBar style="light" />
     </>
