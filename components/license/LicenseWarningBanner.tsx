@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui';
+import { useServices } from '@/contexts/AppContext';
 import { useLicense } from '@/hooks/session/useLicense';
-import { useNow } from '@/hooks/useNow';
-import { getLicenseWarning } from '@/services/license/licenseRules';
-import { MINUTE_MS } from '@/services/time/durations';
+import { useLicenseWarning } from '@/hooks/session/useLicenseWarning';
 
 import { describeLicenseWarning } from './licenseText';
 
@@ -14,9 +13,9 @@ interface LicenseWarningBannerProps {
 }
 
 export function LicenseWarningBanner({ style }: LicenseWarningBannerProps): ReactElement | null {
-  const nowMs = useNow(MINUTE_MS);
-  const warning = getLicenseWarning(useLicense(), nowMs);
+  const { clock } = useServices();
+  const warning = useLicenseWarning(useLicense());
   if (!warning) return null;
-  const message = describeLicenseWarning(warning, nowMs);
+  const message = describeLicenseWarning(warning, clock.getTimeMs());
   return <Banner tone="attention" icon="time" message={message} style={style} />;
 }

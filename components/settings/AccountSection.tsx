@@ -4,13 +4,11 @@ import { SignOutDialog } from '@/components/auth/SignOutDialog';
 import { LICENSE_TYPE_LABELS } from '@/components/license/licenseText';
 import { IconTile, Row, RowGroup, SectionLabel, StatusTag } from '@/components/ui';
 import { tones } from '@/constants/theme';
+import { useLicenseWarning } from '@/hooks/session/useLicenseWarning';
 import { useTeams } from '@/hooks/useDirectory';
-import { useNow } from '@/hooks/useNow';
 import type { License } from '@/services/api/schema';
 import { formatCount, formatDate, formatDateTime, joinDetails } from '@/services/format';
-import { getLicenseWarning } from '@/services/license/licenseRules';
 import type { SignedInState } from '@/services/session/types';
-import { MINUTE_MS } from '@/services/time/durations';
 
 export function AccountSection({ account }: { account: SignedInState }): ReactElement {
   const { agency, email, license, user } = account;
@@ -42,7 +40,7 @@ export function AccountSection({ account }: { account: SignedInState }): ReactEl
 }
 
 function LicenseRow({ license }: { license: License }): ReactElement {
-  const warning = getLicenseWarning(license, useNow(MINUTE_MS));
+  const warning = useLicenseWarning(license);
   return (
     <Row
       title={`${LICENSE_TYPE_LABELS[license.type]} license`}
