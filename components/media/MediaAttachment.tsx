@@ -14,7 +14,8 @@ import { MediaImage } from './MediaImage';
 import { VideoAnnotations } from './VideoAnnotations';
 
 export const ATTACHMENT_WIDTH = 200;
-const MIN_HEIGHT = 112;
+/** Leaves room for the play button above the badges. */
+const MIN_HEIGHT = 132;
 const MAX_HEIGHT = 268;
 
 interface MediaAttachmentProps {
