@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Banner, ConfirmDialog } from '@/components/ui';
 import { useServices } from '@/contexts/AppContext';
 import { useUnsentCounts } from '@/hooks/session/useUnsentCounts';
-import { formatCount } from '@/services/format';
 
 import { describeUnsentItems } from './unsentItemsText';
 
@@ -29,7 +28,7 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElem
         <Banner
           tone="danger"
           icon="warning"
-          message={`${formatCount(unsent.data.total, 'unsent item')} will be lost: ${describeUnsentItems(unsent.data)}.`}
+          message={`Unsent items will be lost: ${describeUnsentItems(unsent.data)}.`}
         />
       )}
       {unsent.isError && (

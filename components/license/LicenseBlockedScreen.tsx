@@ -52,7 +52,7 @@ export function LicenseBlockedScreen(): ReactElement | null {
         agencyName={account.agency.name}
         license={account.license}
         statusLabel={label}
-        isExpired={status === 'expired'}
+        nowMs={nowMs}
       />
       {unsentCounts && unsentCounts.total > 0 && (
         <View style={styles.note}>

@@ -12,14 +12,14 @@ interface LicenseDetailsProps {
   agencyName: string;
   license: License | null;
   statusLabel: string;
-  isExpired: boolean;
+  nowMs: number;
 }
 
 export function LicenseDetails({
   agencyName,
   license,
   statusLabel,
-  isExpired,
+  nowMs,
 }: LicenseDetailsProps): ReactElement {
   return (
     <RowGroup>
@@ -31,7 +31,7 @@ export function LicenseDetails({
       />
       {license && (
         <DetailRow
-          label={isExpired ? 'Expired on' : 'Expires on'}
+          label={Date.parse(license.expiresAt) <= nowMs ? 'Expired on' : 'Term ends'}
           value={formatDateTime(license.expiresAt)}
         />
       )}

@@ -96,8 +96,11 @@ function PairingRow({
   }
   const { platform, isAppInstalled, isReachable } = pairedWatch;
   const lastSeen = lastSeenAtMs !== null && `seen ${formatAge(lastSeenAtMs, nowMs)}`;
-  const connection = isReachable ? 'Connected' : joinDetails('Not connected', lastSeen);
-  const tone = isAppInstalled && isReachable ? 'good' : 'attention';
+  // iOS reports a watch as reachable only while the watch app is open, which says nothing of range.
+  const isOutOfRange = platform === 'watchB' && !isReachable;
+  const readiness = platform === 'watchB' ? 'Connected' : 'Readback is installed';
+  const connection = isOutOfRange ? joinDetails('Not connected', lastSeen) : readiness;
+  const tone = isAppInstalled && !isOutOfRange ? 'good' : 'attention';
   return (
     <Row
       title={WATCH_NAMES[platform]}
