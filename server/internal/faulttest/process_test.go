@@ -16,7 +16,7 @@ import (
 
 const (
 	// timeout is long because the tests share the machine with every other package.
-	timeout      = 2 * time.Minute
+	timeout      = 4 * time.Minute
 	pollInterval = 10 * time.Millisecond
 )
 
