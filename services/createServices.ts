@@ -91,7 +91,7 @@ export function createServices(platform: Platform, overrides: ServiceOverrides =
 function createServiceContext(platform: Platform): ServiceContext {
   const tasks = new TaskRunner(platform.crashReporter);
   const clock = new ServerClock(platform.clock);
-  const api = new ApiClient(platform.network, clock, tasks);
+  const api = new ApiClient(platform, clock, tasks);
   const database = new Database(platform.database, tasks);
   const core: CoreContext = { platform, tasks, clock, api, database };
   const session = new SessionService(core);

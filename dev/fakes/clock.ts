@@ -7,6 +7,8 @@ export interface FakeClock extends DeviceClock {
   skipTime(durationMs: number): void;
   /** Changes the wall clock only, as a user does in system settings. */
   shiftWallClock(offsetMs: number): void;
+  /** The number of timers that have neither fired nor been cancelled. */
+  getTimerCount(): number;
 }
 
 interface Timer {
@@ -87,6 +89,7 @@ export function createFakeClock(options: FakeClockOptions = {}): FakeClock {
       }
       skipTo(endMs);
     },
+    getTimerCount: () => timers.size,
     skipTime: (durationMs) => skipTo(getMonotonicMs() + durationMs),
     shiftWallClock(offsetMs) {
       wallOriginMs += offsetMs;

@@ -12,6 +12,8 @@ export interface ServerRequest<Body = unknown> {
   query: Record<string, string | number | undefined>;
   body: Body;
   token: string;
+  /** Tells the phone that part of the response has arrived. */
+  reportProgress(): void;
 }
 
 export interface ServerResponse {
@@ -68,5 +70,7 @@ function parseRequest(config: InternalAxiosRequestConfig): ServerRequest {
     query: config.params ?? {},
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     token: String(config.headers.Authorization ?? '').replace('Bearer ', ''),
+    reportProgress: () =>
+      config.onDownloadProgress?.({ loaded: 1, bytes: 1, lengthComputable: false }),
   };
 }

@@ -30,7 +30,6 @@ export function addDefaultRoutes(server: InMemoryServer): void {
     return page ? createJsonResponse(page) : createProblemResponse(410, 'cursor_expired');
   });
   server.setRoute('GET /tracking-states', () => EMPTY_LIST);
-  server.setRoute('GET /media', () => EMPTY_LIST);
   server.setRoute('GET /vehicles', () => EMPTY_LIST);
   server.setRoute('GET /media', () => EMPTY_LIST);
   server.setRoute('POST /tracking-config/applied', () => NO_CONTENT);

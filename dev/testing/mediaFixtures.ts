@@ -1,4 +1,5 @@
 import type { ImageFile } from '@/platform/media';
+import type { MediaType } from '@/services/api/schema';
 import type { Services } from '@/services/createServices';
 import type { ShareRequest } from '@/services/media/types';
 import { createHash, randomBytes } from 'node:crypto';
@@ -31,14 +32,30 @@ export function hashBytes(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
-/** Does what Capture and Annotate do for a video, and returns the item's id. */
-export async function shareVideo(
-  { platform, services }: { platform: FakePlatform; services: Services },
+type Phone = { platform: FakePlatform; services: Services };
+type PartialShareRequest = Pick<ShareRequest, 'conversationId'> & Partial<ShareRequest>;
+
+export function shareVideo(
+  phone: Phone,
   bytes: Uint8Array<ArrayBuffer>,
-  request: Pick<ShareRequest, 'conversationId'> & Partial<ShareRequest>,
+  request: PartialShareRequest,
+): Promise<string> {
+  return shareMedia(phone, 'video', bytes, request);
+}
+
+export function sharePhoto(phone: Phone, request: PartialShareRequest): Promise<string> {
+  return shareMedia(phone, 'photo', THUMBNAIL_BYTES, request);
+}
+
+/** Does what Capture and Annotate do, and returns the item's id. */
+async function shareMedia(
+  { platform, services }: Phone,
+  type: MediaType,
+  bytes: Uint8Array<ArrayBuffer>,
+  request: PartialShareRequest,
 ): Promise<string> {
   const { drafts, uploads } = services.media;
-  const draft = await drafts.createDraft('video', platform.media.files.addBlob(new Blob([bytes])), {
+  const draft = await drafts.createDraft(type, platform.media.files.addBlob(new Blob([bytes])), {
     position: { lat: 47.6, lon: -122.3, accuracyM: 6 },
     capturedAt: services.clock.getTimestamp(),
   });

@@ -25,12 +25,16 @@ export class TestDeployment {
     return ApiUser.signIn(this.server, person);
   }
 
-  /** Rejects if a phone has reported an unexpected error. */
+  /** Rejects if a phone has reported an unexpected error, or has left a timer that keeps Node alive. */
   async stop(): Promise<void> {
     await Promise.all(this.phones.map((phone) => phone.services.stop()));
     await this.server.stop();
     const [report] = this.phones.flatMap((phone) => phone.platform.crashReporter.reports);
     if (report)
       throw new Error(`unexpected crash report from ${report.operation}: ${String(report.error)}`);
+    const timerCounts = this.phones.map((phone) => phone.platform.clock.getTimerCount());
+    if (timerCounts.some((count) => count > 0)) {
+      throw new Error(`stopped phones must have no timers; got ${timerCounts.join(', ')}`);
+    }
   }
 }

@@ -1,6 +1,6 @@
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import type { Network } from '@/platform/network';
+import type { Platform } from '@/platform';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { ApiError } from './ApiError';
@@ -12,13 +12,16 @@ import type {
   ResponseBody,
 } from './operationTypes';
 import type { paths, Problem } from './schema';
+import { runWithStallTimeout } from '../media/stallTimeout';
 import { SessionEndedError } from '../session/SessionEndedError';
 import { type Listener, Listeners } from '../support/Listeners';
 import type { TaskRunner } from '../support/TaskRunner';
-import { SECOND_MS } from '../time/durations';
+import { MINUTE_MS, SECOND_MS } from '../time/durations';
 import type { ServerClock } from '../time/ServerClock';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+/** Enforced by the HTTP stack, so it also ends a GET while JavaScript timers are stopped. */
+const MAX_DOWNLOAD_DURATION_MS = 5 * MINUTE_MS;
 
 export interface TransferRequest {
   url: string;
@@ -49,13 +52,13 @@ export class ApiClient {
   private sessionController = new AbortController();
 
   constructor(
-    private readonly network: Network,
+    private readonly platform: Platform,
     private readonly clock: ServerClock,
     tasks: TaskRunner,
   ) {
     this.refusalListeners = new Listeners(tasks, 'api.notifyRefusal');
     this.http = axios.create({
-      adapter: network.httpAdapter,
+      adapter: platform.network.httpAdapter,
       timeout: REQUEST_TIMEOUT_MS,
       validateStatus: null,
     });
@@ -98,7 +101,7 @@ export class ApiClient {
 
     const response = await runWithSignals([sessionSignal, options.signal], (signal) =>
       transport({
-        url: this.network.serverUrl + path,
+        url: this.platform.network.serverUrl + path,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
         signal,
       }),
@@ -161,11 +164,33 @@ export class ApiClient {
     );
     const response = await this.runTransfer(
       path,
-      (request) =>
-        this.http.request<Body>({ ...request, method, params: options.query, data: options.body }),
+      (request) => {
+        const config = { ...request, method, params: options.query, data: options.body };
+        return method === 'get'
+          ? this.downloadResponse<Body>(config)
+          : this.http.request<Body>(config);
+      },
       options,
     );
     return response.data;
+  }
+
+  /** Times out only without progress: on a slow link, a snapshot or an event page takes longer. */
+  private downloadResponse<Body>(
+    config: AxiosRequestConfig & TransferRequest,
+  ): Promise<AxiosResponse<Body>> {
+    return runWithStallTimeout(
+      this.platform.clock,
+      REQUEST_TIMEOUT_MS,
+      config.signal,
+      (signal, restartTimer) =>
+        this.http.request<Body>({
+          ...config,
+          signal,
+          timeout: MAX_DOWNLOAD_DURATION_MS,
+          onDownloadProgress: () => restartTimer(),
+        }),
+    );
   }
 }
 

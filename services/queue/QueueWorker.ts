@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import type { CoreContext } from '../context';
+import { BatchSizeLimit } from './BatchSizeLimit';
 import {
   type AnyKind,
   deleteItems,
@@ -25,7 +26,10 @@ interface Batch {
 export class QueueWorker {
   private readonly flushTask = new SerialTask(() => this.runFlush());
   private readonly timer: Timer;
+  private readonly batchSizeLimit = new BatchSizeLimit();
   private isPaused = true;
+  /** True when items were added after the last batch was selected. */
+  private hasNewItems = false;
   private batchInFlight: Batch | null = null;
   private failureCount = 0;
   /** Both deadlines are on the monotonic clock. Only the server's Retry-After cannot be skipped. */
@@ -59,9 +63,9 @@ export class QueueWorker {
     this.skipBackoff();
   }
 
-  skipBackoff(): void {
-    this.backoffDeadlineMs = 0;
-    void this.flush();
+  handleNewItems(): void {
+    this.hasNewItems = true;
+    this.skipBackoff();
   }
 
   releaseHeldItems(): void {
@@ -77,6 +81,11 @@ export class QueueWorker {
   /** Resolves when the queue is empty, paused or waiting for a deadline. Never rejects. */
   flush(): Promise<void> {
     return this.flushTask.run();
+  }
+
+  private skipBackoff(): void {
+    this.backoffDeadlineMs = 0;
+    void this.flush();
   }
 
   private async runFlush(): Promise<void> {
@@ -96,7 +105,7 @@ export class QueueWorker {
       return this.scheduleFlush(retryDelayMs);
     }
     for (let isFirstBatch = true; !this.isPaused; isFirstBatch = false) {
-      const batch = await this.selectBatch(isFirstBatch);
+      const batch = await this.selectBatch(isFirstBatch || this.hasNewItems);
       if (!batch || this.isPaused) {
         return;
       }
@@ -109,9 +118,10 @@ export class QueueWorker {
     }
   }
 
-  /** The first batch of a backlog ends with the newest item, so the server is current at once. */
-  private async selectBatch(isFirstBatch: boolean): Promise<Batch | null> {
+  /** `includesNewest` ends a backlog's batch with the newest item, so the server is current at once. */
+  private async selectBatch(includesNewest: boolean): Promise<Batch | null> {
     const { database } = this.context;
+    this.hasNewItems = false;
     const [oldestItem] = await selectPendingItems(database, this.queue, 'ASC', 1);
     if (!oldestItem) {
       return null;
@@ -121,8 +131,9 @@ export class QueueWorker {
     if (kind.batchSize === 1) {
       return { kind, controller, items: [oldestItem] };
     }
-    const items = await selectPendingItems(database, this.queue, 'ASC', kind.batchSize);
-    if (isFirstBatch && items.length === kind.batchSize) {
+    const batchSize = Math.min(kind.batchSize, this.batchSizeLimit.getMaxItemCount());
+    const items = await selectPendingItems(database, this.queue, 'ASC', batchSize);
+    if (includesNewest && items.length === batchSize) {
       items.splice(-1, 1, ...(await selectPendingItems(database, this.queue, 'DESC', 1)));
     }
     return { kind, controller, items };
@@ -139,6 +150,7 @@ export class QueueWorker {
     try {
       const result = await kind.send(payloads, controller.signal);
       requireSameSession();
+      this.batchSizeLimit.recordSuccess(clock.getTimeMs() - startTimeMs);
       await database.runTransaction(async (transaction) => {
         await deleteItems(transaction, kind, items);
         await kind.onSent?.(transaction, result, payloads);
@@ -148,6 +160,7 @@ export class QueueWorker {
     } catch (error) {
       requireSameSession();
       if (!controller.signal.aborted) {
+        this.batchSizeLimit.recordFailure(items.length, clock.getTimeMs() - startTimeMs);
         await this.handleFailure(batch, error);
       }
     } finally {

@@ -30,7 +30,7 @@ export class QueueWriter<Payload> {
     }));
     if ((await transaction.insertRows('queue_items', rows, 'ON CONFLICT DO NOTHING')) > 0) {
       markItemsChanged(transaction, this.kind, items);
-      transaction.afterCommit(() => this.worker.skipBackoff());
+      transaction.afterCommit(() => this.worker.handleNewItems());
     }
   }
 

@@ -28,6 +28,10 @@ export class PendingRevocations {
     void this.flush();
   }
 
+  async hasToken(token: string): Promise<boolean> {
+    return (await this.getTokens()).includes(token);
+  }
+
   flush(): Promise<void> {
     return this.context.tasks.run('session.revokeTokens', () => this.sendTask.run());
   }

@@ -165,7 +165,9 @@ export class SessionService {
     const { api, tasks } = this.context;
     try {
       const { account, token } = await this.storage.load();
-      this.account = account;
+      // A sign-out stores the revocation first, and the process can end before it has erased more.
+      const isSignedOut = token !== null && (await this.revocations.hasToken(token));
+      this.account = isSignedOut ? null : account;
       if (token !== null) {
         api.setToken(token);
       }

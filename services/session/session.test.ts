@@ -1,16 +1,11 @@
 import { flushPromises } from '@/dev/fakes/clock';
-import {
-  createJsonResponse,
-  createProblemResponse,
-  type ServerResponse,
-} from '@/dev/inMemoryServer/http';
-import { createDefaultTrackingConfig } from '@/dev/inMemoryServer/routes';
+import { createProblemResponse, type ServerResponse } from '@/dev/inMemoryServer/http';
+import { createReadings, FakeTrackingServer } from '@/dev/testing/FakeTrackingServer';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
 import { SESSION_NOTIFICATION_ID } from './LifecycleRunner';
 import { SessionEndedError } from './SessionEndedError';
-import type { Fix, FixBatchRequest } from '../api/schema';
 import { MINUTE_MS } from '../time/durations';
 
 const DRAFT = { body: 'Private draft', ackRequired: false };
@@ -124,6 +119,20 @@ describe('launch', () => {
     expect(phone.platform.secureStore.items.size).toBe(0);
   });
 
+  it('finishes a sign-out that was interrupted after the revocation was stored', async () => {
+    const { items } = phone.platform.secureStore;
+    await phone.stop();
+    items.set('pendingRevocations', JSON.stringify([items.get('sessionToken')]));
+
+    await phone.start();
+
+    expect(phone.services.session.getState()).toMatchObject({
+      status: 'signedOut',
+      reason: 'none',
+    });
+    expect(phone.platform.database.exportDatabase()).toBeNull();
+  });
+
   it('finishes a sign-out that was interrupted after the key was removed', async () => {
     await phone.stop();
     phone.platform.secureStore.items.delete('databaseKey');
@@ -136,41 +145,13 @@ describe('launch', () => {
 });
 
 describe('a 401 with a draft, two queued messages and ten fixes', () => {
-  let storedFixes: Fix[];
-
-  async function recordFixes(count: number): Promise<void> {
-    await phone.services.tracking.setEnabled(true);
-    for (let index = 0; index < count; index += 1) {
-      await agency.clock.advanceTime(MINUTE_MS);
-      const timestampMs = agency.clock.getTimeMs();
-      await phone.platform.location.setPosition({
-        lat: 47.6,
-        lon: -122.3,
-        accuracyM: 8,
-        heading: null,
-        timestampMs,
-      });
-    }
-  }
+  let trackingServer: FakeTrackingServer;
 
   beforeEach(async () => {
-    const trackingConfig = {
-      ...createDefaultTrackingConfig(agency.dana),
-      enabled: true,
-      version: 1,
-    };
-    storedFixes = [];
-    agency.server.setRoute('PUT /tracking-config', () => createJsonResponse(trackingConfig));
-    agency.server.setRoute<FixBatchRequest>('POST /fixes/batch', ({ body }) => {
-      storedFixes.push(...body.fixes);
-      return createJsonResponse({
-        acceptedCount: body.fixes.length,
-        rejectedFixes: [],
-        trackingConfig,
-      });
-    });
+    trackingServer = new FakeTrackingServer(agency);
+    phone = await agency.signInPhone(agency.dana);
     await phone.setConnected(false);
-    await recordFixes(10);
+    await phone.platform.location.deliverReadings(createReadings(phone, 10));
     await phone.sendMessage(agency.channelId, 'Private m1');
     await phone.sendMessage(agency.channelId, 'Private m2');
     await phone.services.messaging.saveDraft(agency.channelId, DRAFT);
@@ -193,7 +174,7 @@ describe('a 401 with a draft, two queued messages and ten fixes', () => {
     expect(await phone.signIn(agency.dana)).toEqual({ status: 'signedIn' });
 
     expect(listServerBodies()).toEqual(['Private m1', 'Private m2']);
-    expect(storedFixes).toHaveLength(10);
+    expect(trackingServer.listFixes()).toHaveLength(10);
     expect(await phone.services.messaging.getDraft(agency.channelId)).toEqual(DRAFT);
   });
 
@@ -209,7 +190,7 @@ describe('a 401 with a draft, two queued messages and ten fixes', () => {
 
     expect(phone.services.session.getUser().id).toBe(agency.marcus.id);
     expect(listServerBodies()).toEqual([]);
-    expect(storedFixes).toEqual([]);
+    expect(trackingServer.listFixes()).toEqual([]);
     expect(readDatabaseFile()).not.toContain('Private');
   });
 

@@ -64,6 +64,10 @@ export class FrameReader {
     if (this.isClosed) {
       return;
     }
+    if (this.hasTimedOut()) {
+      // The frame waited in the system's buffer during a suspension, so its time can be hours old.
+      return this.close();
+    }
     const { clock } = this.context;
     const frame = JSON.parse(text) as Frame;
     if (frame.type === 'heartbeat') {

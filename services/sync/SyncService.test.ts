@@ -3,7 +3,7 @@ import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
 import { HEARTBEAT_TIMEOUT_MS } from './FrameReader';
-import { MINUTE_MS } from '../time/durations';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 let agency: TestAgency;
 let phone: TestPhone;
@@ -93,6 +93,50 @@ it('replaces a socket that died during suspension on return to the foreground', 
   await phone.setForeground(true);
 
   expect(await listBodies()).toEqual(['m1']);
+});
+
+it('keeps its clock when a heartbeat is delivered after hours of suspension', async () => {
+  const { events } = agency.server;
+  const cursor = events.getCursor();
+  const serverTime = new Date(agency.clock.getTimeMs()).toISOString();
+  agency.clock.skipTime(5 * HOUR_MS);
+
+  events.broadcastFrame({ type: 'heartbeat', fromCursor: cursor, toCursor: cursor, serverTime });
+  await flushPromises();
+
+  expect(phone.services.clock.getTimeMs()).toBe(agency.clock.getTimeMs());
+});
+
+describe('a catch-up response that takes 30 s', () => {
+  async function reconnectSlowly({ hasProgress }: { hasProgress: boolean }): Promise<void> {
+    await phone.setConnected(false);
+    postMessage('m1');
+    agency.server.interceptRequests('GET /events', async (request, respond) => {
+      for (let elapsedMs = 0; elapsedMs < 30_000; elapsedMs += 5_000) {
+        await new Promise<void>((resolve) => agency.clock.setTimer(resolve, 5_000));
+        if (hasProgress) request.reportProgress();
+      }
+      return respond();
+    });
+    await phone.setConnected(true);
+  }
+
+  it('is applied while its bytes keep arriving', async () => {
+    await reconnectSlowly({ hasProgress: true });
+
+    await agency.clock.advanceTime(30_000);
+
+    expect(await listBodies()).toEqual(['m1']);
+  });
+
+  it('is requested again after 10 s without progress', async () => {
+    await reconnectSlowly({ hasProgress: false });
+    const requestCount = agency.server.listRequests('GET /events').length;
+
+    await agency.clock.advanceTime(11_000);
+
+    expect(agency.server.listRequests('GET /events')).toHaveLength(requestCount + 1);
+  });
 });
 
 it('makes no request while the connection is idle', async () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { flushPromises } from '@/dev/fakes/clock';
 import { createProblemResponse } from '@/dev/inMemoryServer/http';
+import { createReading, FakeTrackingServer } from '@/dev/testing/FakeTrackingServer';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
@@ -15,6 +16,7 @@ const PHONE_COUNT = 3;
 
 const ACTIONS = [
   ...['send', 'send', 'send', 'sendAckRequired', 'acknowledge', 'acknowledge', 'read'],
+  ...['recordFix', 'recordFix', 'recordFix'],
   ...['toggleNetwork', 'restart', 'closeSockets', 'toggleMembership', 'rotateEpoch'],
 ] as const;
 const FAULTS = [
@@ -58,6 +60,7 @@ const faultsArbitrary: fc.Arbitrary<Faults> = fc.record({
 /** Dana has one phone and Marcus has two. Marcus leaves and joins the second channel. */
 class Simulation {
   readonly agency = new TestAgency();
+  readonly trackingServer = new FakeTrackingServer(this.agency);
   readonly channelIds = [
     this.agency.channelId,
     this.agency.server.messaging.addConversation([this.agency.dana, this.agency.marcus]),
@@ -65,6 +68,8 @@ class Simulation {
   readonly phones: TestPhone[] = [];
   readonly sentMessages: { id: string; phone: TestPhone }[] = [];
   readonly acks: { messageId: string; phone: TestPhone }[] = [];
+  /** In the order of recording. */
+  readonly fixes: { userId: string; lat: number }[] = [];
 
   async run(steps: Step[], faults: Faults): Promise<void> {
     const { server, clock, dana, marcus } = this.agency;
@@ -131,6 +136,8 @@ class Simulation {
       case 'read':
         messaging.showConversation(channelId)();
         return flushPromises();
+      case 'recordFix':
+        return this.recordFix(phone);
       case 'toggleNetwork':
         return phone.platform.network.setReachable(!phone.platform.network.isReachable());
       case 'restart':
@@ -144,6 +151,15 @@ class Simulation {
       case 'rotateEpoch':
         return server.events.rotateEpoch();
     }
+  }
+
+  /** Lets one tracking interval pass first, so that the phone keeps the reading. */
+  private async recordFix(phone: TestPhone): Promise<void> {
+    await this.agency.clock.advanceTime(15_000);
+    const lat = 1 + this.fixes.length;
+    this.fixes.push({ userId: phone.services.session.getUser().id, lat });
+    void phone.platform.location.deliverReadings([{ ...createReading(phone), lat }]);
+    await flushPromises();
   }
 }
 
@@ -191,6 +207,12 @@ async function expectNothingLost(simulation: Simulation, phone: TestPhone): Prom
   }
 }
 
+function expectEachFixStoredOnce({ trackingServer, fixes }: Simulation): void {
+  const storedFixes = trackingServer.listFixes();
+  storedFixes.sort((first, second) => first.recordedAt.localeCompare(second.recordedAt));
+  expect(storedFixes).toMatchObject(fixes);
+}
+
 /** Leaving deletes a message, so one that awaits acknowledgement can be new again after joining. */
 function expectNoRepeatedAlert({ channelIds }: Simulation, phone: TestPhone): void {
   const reportedIds = phone.receivedMessages
@@ -210,6 +232,7 @@ it('converges on the server after lost requests, responses and frames, and resta
       await expectNothingLost(simulation, phone);
       expectNoRepeatedAlert(simulation, phone);
     }
+    expectEachFixStoredOnce(simulation);
     await simulation.agency.close();
   });
 

@@ -67,7 +67,7 @@ export class FixRecorder {
       if (!enabled || selection.readings.length === 0) return 0;
 
       const batteryPct = (await this.device.readBattery())?.levelPct ?? null;
-      const fixes = selection.readings.map((reading) => this.createFix(reading, batteryPct));
+      const fixes = this.createFixes(selection.readings, batteryPct);
       await this.fixes.enqueueAll(
         transaction,
         fixes.map((fix) => ({ id: fix.recordedAt, payload: fix })),
@@ -78,10 +78,26 @@ export class FixRecorder {
     });
   }
 
-  private createFix({ timestampMs, ...position }: LocationReading, batteryPct: number | null): Fix {
+  /** `readings` are oldest first. */
+  private createFixes(readings: LocationReading[], batteryPct: number | null): Fix[] {
+    const nowMs = this.context.clock.getTimeMs();
+    const offsetMs = this.getClockOffsetMs(readings.at(-1)?.timestampMs ?? nowMs);
+    return readings.map(({ timestampMs, ...position }) => ({
+      ...position,
+      batteryPct,
+      // A reading cannot be from the future, and the server would reject it.
+      recordedAt: new Date(Math.min(timestampMs + offsetMs, nowMs)).toISOString(),
+    }));
+  }
+
+  /**
+   * A reading carries the phone's time, which needs the offset from the server's, or satellite time,
+   * which needs none. Selects the one that puts the newest reading nearer to the present.
+   */
+  private getClockOffsetMs(newestTimestampMs: number): number {
     const { clock } = this.context;
-    // A reading cannot be from the future: its receiver's clock disagrees with the phone's.
-    const recordedAtMs = Math.min(clock.toServerTimeMs(timestampMs), clock.getTimeMs());
-    return { ...position, batteryPct, recordedAt: new Date(recordedAtMs).toISOString() };
+    const offsetMs = clock.toServerTimeMs(newestTimestampMs) - newestTimestampMs;
+    const ageMs = clock.getTimeMs() - newestTimestampMs;
+    return Math.abs(ageMs) < Math.abs(ageMs - offsetMs) ? 0 : offsetMs;
   }
 }

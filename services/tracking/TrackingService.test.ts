@@ -1,5 +1,6 @@
 import { flushPromises } from '@/dev/fakes/clock';
 import { createJsonResponse } from '@/dev/inMemoryServer/http';
+import { createReading, createReadings } from '@/dev/testing/FakeTrackingServer';
 import { TestAgency } from '@/dev/testing/TestAgency';
 
 let agency, phone, location, serverConfig;
@@ -36,11 +37,6 @@ beforeEach(async () => {
 });
 afterEach(() => agency.close());
 
-function createReading(ageSec = 0) {
-  const timestampMs = phone.platform.clock.getTimeMs() - ageSec * 1000;
-  return { lat: 47.6, lon: -122.3, accuracyM: 5, heading: null, timestampMs };
-}
-
 function listBatches() {
   return agency.server.listRequests('POST /fixes/batch').map(({ body }) => body.fixes);
 }
@@ -70,7 +66,7 @@ function getStatus() {
 
 describe('fixes', () => {
   it('keeps the own time of each of ten fixes that arrive in one callback', async () => {
-    const readings = Array.from({ length: 10 }, (_, index) => createReading(270 - index * 30));
+    const readings = createReadings(phone, 10);
 
     await location.deliverReadings(readings);
 
@@ -80,7 +76,7 @@ describe('fixes', () => {
 
   it('keeps sending while the responder does not move for 15 minutes', async () => {
     for (let fixIndex = 0; fixIndex < 30; fixIndex += 1) {
-      await location.deliverReadings([createReading()]);
+      await location.deliverReadings([createReading(phone)]);
       await agency.clock.advanceTime(30_000);
     }
 
@@ -89,9 +85,7 @@ describe('fixes', () => {
 
   it('sends the newest of 1,200 queued fixes in the first request, and all of them in three', async () => {
     await phone.setConnected(false);
-    await location.deliverReadings(
-      Array.from({ length: 1200 }, (_, index) => createReading(index * 30)),
-    );
+    await location.deliverReadings(createReadings(phone, 1200));
 
     await phone.setConnected(true);
 
@@ -100,15 +94,51 @@ describe('fixes', () => {
     expect(batches.map((fixes) => fixes.length)).toEqual([500, 500, 200]);
   });
 
+  it('sends all of 1,200 queued fixes on a link that carries 20 a second', async () => {
+    agency.server.interceptRequests('POST /fixes/batch', async ({ body }, respond) => {
+      await new Promise((resolve) => agency.clock.setTimer(resolve, body.fixes.length * 50));
+      return respond();
+    });
+    void location.deliverReadings(createReadings(phone, 1200));
+
+    await agency.clock.advanceTime(120_000);
+
+    expect(await phone.services.queues.getUnsentCounts()).toMatchObject({ fixes: 0 });
+    expect(new Set(listBatches().flatMap((fixes) => fixes.map((fix) => fix.recordedAt))).size).toBe(
+      1200,
+    );
+  });
+
+  it.each([
+    ['slow', 'satellite', -600_000],
+    ['fast', 'satellite', 600_000],
+    ['slow', 'phone', -600_000],
+    ['fast', 'phone', 600_000],
+  ])(
+    'keeps the true times on a %s phone whose readings carry %s time',
+    async (_name, source, offsetMs) => {
+      const satelliteReadings = createReadings(phone, 3);
+      phone.platform.clock.shiftWallClock(offsetMs);
+      await phone.services.license.checkLicense();
+
+      await location.deliverReadings(
+        source === 'satellite' ? satelliteReadings : createReadings(phone, 3),
+      );
+
+      const sentTimesMs = listBatches()[0].map((fix) => Date.parse(fix.recordedAt));
+      expect(sentTimesMs).toEqual(satelliteReadings.map((reading) => reading.timestampMs));
+    },
+  );
+
   it('sends a reading dated next year with the current time', async () => {
-    await location.deliverReadings([createReading(-365 * 86_400)]);
+    await location.deliverReadings([createReading(phone, -365 * 86_400)]);
 
     expect(Date.parse(listBatches()[0][0].recordedAt)).toBe(agency.clock.getTimeMs());
   });
 
   it('keeps queued fixes across a restart', async () => {
     await phone.setConnected(false);
-    await location.deliverReadings([createReading()]);
+    await location.deliverReadings([createReading(phone)]);
 
     await phone.restart();
     await phone.setConnected(true);
@@ -120,7 +150,7 @@ describe('fixes', () => {
     await phone.stop();
     const starting = phone.start();
 
-    await location.deliverReadings([createReading()]);
+    await location.deliverReadings([createReading(phone)]);
     await starting;
 
     expect(listBatches().flat()).toHaveLength(1);
@@ -131,10 +161,10 @@ describe('fixes', () => {
     const secureItems = new Map(secureStore.items);
     secureStore.failure = new Error('User interaction is not allowed');
     await phone.restart();
-    await location.deliverReadings([createReading(30)]);
+    await location.deliverReadings([createReading(phone, 30)]);
 
     secureStore.failure = null;
-    await location.deliverReadings([createReading()]);
+    await location.deliverReadings([createReading(phone)]);
 
     crashReporter.reports.splice(0);
     expect(secureStore.items).toEqual(secureItems);
@@ -144,7 +174,7 @@ describe('fixes', () => {
   it('stores nothing from a callback that arrives after sign-out', async () => {
     await phone.services.session.signOut();
 
-    await location.deliverReadings([createReading()]);
+    await location.deliverReadings([createReading(phone)]);
 
     expect(phone.platform.database.exportDatabase()).toBeNull();
     expect(listBatches()).toEqual([]);
@@ -174,7 +204,7 @@ describe('configuration', () => {
   it('stops when a batch response says that the console turned tracking off', async () => {
     changeOnConsole({ enabled: false });
 
-    await location.deliverReadings([createReading()]);
+    await location.deliverReadings([createReading(phone)]);
     await flushPromises();
 
     expect(location.activeIntervalSec).toBeNull();
