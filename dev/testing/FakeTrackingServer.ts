@@ -1,5 +1,5 @@
 import type { LocationReading } from '@/platform/location';
-import type { Fix, FixBatchRequest, User } from '@/services/api/schema';
+import type { Fix, FixBatchRequest, TrackingConfig, User } from '@/services/api/schema';
 
 import type { TestAgency } from './TestAgency';
 import type { TestPhone } from './TestPhone';
@@ -12,10 +12,10 @@ export class FakeTrackingServer {
   private readonly fixes = new Map<string, Fix & { userId: string }>();
 
   constructor({ server }: TestAgency) {
-    const createConfig = (user: User) => ({
+    const createConfig = (user: User): TrackingConfig => ({
       ...createDefaultTrackingConfig(user),
       enabled: true,
-      intervalSec: 15 as const,
+      intervalSec: 15,
     });
     server.getSnapshotFields = (user) => ({ trackingConfig: createConfig(user) });
     server.setRoute<FixBatchRequest>('POST /fixes/batch', ({ body }, user) => {

@@ -61,9 +61,10 @@ it('follows a database that is restored to an earlier point, and sends unsent it
   phones.forEach((phone) => phone.platform.network.setConnected(true));
 
   for (const phone of phones) {
-    await waitUntil('the phone has a new snapshot and the unsent message', async () => {
+    // A snapshot holds only the last message, and the history follows in another request.
+    await waitUntil('the phone has the history and the unsent message', async () => {
       const bodies = await listStoredBodies(phone, conversationId);
-      return bodies.includes('unsent') && !bodies.includes('after the backup');
+      return bodies.length > 1 && bodies.includes('unsent') && !bodies.includes('after the backup');
     });
     expect(await listStoredBodies(phone, conversationId)).toEqual(['before the backup', 'unsent']);
   }

@@ -1,14 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { createQueryClient, TEAMS_QUERY_KEY } from '@/contexts/createQueryClient';
+import { flushPromises } from '@/dev/fakes/clock';
+import { waitUntil } from '@/dev/server/waitUntil';
 import { FakeMediaServer } from '@/dev/testing/FakeMediaServer';
 import { createReadings, FakeTrackingServer } from '@/dev/testing/FakeTrackingServer';
 import { sharePhoto } from '@/dev/testing/mediaFixtures';
 import { pairWatch } from '@/dev/testing/pairWatch';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
-import { flushPromises } from '@/dev/fakes/clock';
-import { waitUntil } from '@/dev/server/waitUntil';
 
 import { MINUTE_MS } from '../time/durations';
 
