@@ -9,6 +9,8 @@ import (
 	"readback/api"
 	"readback/internal/apitest"
 	"readback/internal/eventlog"
+	"readback/internal/webhook"
+	"readback/internal/webhook/webhooktest"
 )
 
 func TestRepeatedAlertIsStoredOnce(t *testing.T) {
@@ -52,6 +54,31 @@ func TestAlertEventReachesCommandAndNoTeammate(t *testing.T) {
 
 	assert.Equal(t, []api.HrAlert{alert}, apitest.ListEventData[api.HrAlert](f.commander, cursor, eventlog.HrAlertRaised))
 	assert.Empty(t, apitest.ListEventData[api.HrAlert](teammate, cursor, eventlog.HrAlertRaised))
+}
+
+func TestAlertReachesCommandOverTheWebSocket(t *testing.T) {
+	t.Parallel()
+	f := newFixture(apitest.NewServer(t))
+	socket := f.commander.OpenSocket()
+
+	alert := f.raiseAlert(f.newAlertRequest(api.HrAlertKindHigh))
+
+	assert.Equal(t, alert, apitest.ReadEventData[api.HrAlert](socket, eventlog.HrAlertRaised))
+}
+
+func TestAlertWebhookNamesTheWearer(t *testing.T) {
+	t.Parallel()
+	f := newFixture(apitest.NewServer(t))
+	receiver := webhooktest.AddReceiver(t, f.server, f.agency)
+	f.wearer = f.agency.CreateUser(apitest.UserOptions{Name: "Alex Rivera", Unit: "E7"})
+
+	alert := f.raiseAlert(f.newAlertRequest(api.HrAlertKindHigh))
+
+	request := receiver.WaitForRequests(1)[0]
+	assert.Equal(t, webhook.HrAlertRaised, request.Type)
+	assert.Subset(t, request.Data, map[string]any{
+		"id": alert.ID.String(), "kind": "high", "bpm": 170.0, "userName": "Alex Rivera", "unit": "E7",
+	})
 }
 
 func TestSnapshotShowsAnOpenAlertToCommandAndNoOtherResponder(t *testing.T) {

@@ -99,3 +99,15 @@ func TestServerWaitsForPhonesToResumeAfterARenewal(t *testing.T) {
 
 	assert.Equal(t, 0, f.countAlertsAfter(2*time.Minute))
 }
+
+func TestServerWaitsForSamplesAfterANewSignIn(t *testing.T) {
+	t.Parallel()
+	f := newMonitoredFixture(apitest.NewServer(t))
+	f.server.Exec("UPDATE sessions SET expires_at = $1", f.server.Clock.Now())
+	f.server.Clock.Advance(time.Hour)
+
+	f.wearer.SignInAgain(f.server).Put("/watch-device", wearOSWatch).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 0, f.countAlertsAfter(2*time.Minute))
+	assert.Equal(t, 1, f.countAlertsAfter(time.Minute))
+}

@@ -20,7 +20,7 @@ SELECT coalesce(
 )::timestamptz;
 
 -- Monitored users who are signed in, licensed and silent since the cutoff, and whose gap has no alert.
--- A phone is silent during a license block, so it gets the full timeout again after a license change.
+-- A phone is silent while blocked or signed out, so a license change or a sign-in restarts the timeout.
 -- name: ListHrGaps :many
 SELECT settings.agency_id, settings.user_id, coalesce(sample.bpm, 0)::integer AS last_bpm,
     greatest(sample.recorded_at, settings.enabled_at)::timestamptz AS started_at
@@ -32,7 +32,7 @@ LEFT JOIN LATERAL (
     SELECT recorded_at, bpm FROM hr_samples WHERE hr_samples.user_id = settings.user_id ORDER BY recorded_at DESC LIMIT 1
 ) AS sample ON true
 WHERE settings.is_enabled
-    AND greatest(sample.recorded_at, settings.enabled_at, licenses.updated_at) <= @cutoff::timestamptz
+    AND greatest(sample.recorded_at, settings.enabled_at, licenses.updated_at, sessions.created_at) <= @cutoff::timestamptz
     AND NOT EXISTS (
         SELECT FROM hr_alerts
         WHERE hr_alerts.user_id = settings.user_id AND kind = 'noSignal'
