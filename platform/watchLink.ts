@@ -5,6 +5,7 @@ export interface PairedWatch {
   platform: 'watchA' | 'watchB';
   hasHrSensor: boolean;
   isAppInstalled: boolean;
+  /** For an Apple Watch, true only while its app is in the foreground. */
   isReachable: boolean;
 }
 
@@ -20,7 +21,8 @@ export interface WatchMessage {
 export interface WatchAlert {
   /** The watch vibrates once for each new id. */
   id: string;
-  kind: 'message' | 'ackRequired' | 'hrHigh' | 'hrLow' | 'hrNoSignal';
+  /** `checkPhone` is an urgent alert whose text only the phone has. */
+  kind: 'message' | 'ackRequired' | 'checkPhone' | 'hrHigh' | 'hrLow' | 'hrNoSignal';
   /** On the phone's clock. The watch does not vibrate for an alert that is over 2 minutes old. */
   raisedAtMs: number;
 }

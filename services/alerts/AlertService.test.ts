@@ -87,6 +87,16 @@ describe('first alert', () => {
     expect(await phone.services.messaging.listMessagesAwaitingAck()).toHaveLength(2);
   });
 
+  it('offers Acknowledge on a summary for the message that it shows', async () => {
+    await phone.setConnected(false);
+    const { id } = await receiveOrder();
+    for (let index = 0; index < 3; index += 1) await receiveMessage('Update');
+
+    await phone.setConnected(true);
+
+    expect(notifier.history).toMatchObject([{ body: 'Marcus Reyes: Evacuate', ackMessageId: id }]);
+  });
+
   it.each([
     ['online', true],
     ['offline', false],

@@ -64,7 +64,7 @@ export class AlertService {
 
   async raiseTestAlert(): Promise<void> {
     await this.context.platform.notifier.showNotification(TEST_NOTIFICATION);
-    await this.watch.raiseAlert('ackRequired');
+    await this.watch.raiseAlert('checkPhone');
   }
 
   private receiveNotificationAcks(): void {

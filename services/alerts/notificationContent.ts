@@ -51,7 +51,10 @@ export function createMessageNotification(
   };
 }
 
-/** Leads with the newest message that awaits acknowledgement, else with the newest. */
+/**
+ * Leads with the newest message that awaits acknowledgement, else with the newest.
+ * The Acknowledge action is for that message only.
+ */
 export function createSummaryNotification(messages: readonly PushedMessage[]): LocalNotification {
   const awaitingMessages = messages.filter(({ isAwaitingAck }) => isAwaitingAck);
   const leadMessage = awaitingMessages.at(-1) ?? messages.at(-1);
@@ -63,5 +66,6 @@ export function createSummaryNotification(messages: readonly PushedMessage[]): L
     title: isUrgent ? `${countText}, ${awaitingMessages.length} to acknowledge` : countText,
     body: leadMessage ? `${leadMessage.senderName}: ${getAlertText(leadMessage)}` : '',
     conversationId: leadMessage?.conversationId,
+    ...(leadMessage?.isAwaitingAck && { ackMessageId: leadMessage.id }),
   };
 }

@@ -122,6 +122,40 @@ it('raises noSignal once, 2 minutes after the last sample', async () => {
   expect(listSentAlertKinds()).toEqual(['noSignal']);
 });
 
+describe('when the system stops reporting a monitored watch', () => {
+  beforeEach(async () => {
+    await feedSamples([90]);
+    watchLink.setPairedWatch(null);
+    await phone.restart();
+  });
+
+  it('raises noSignal and does not unpair it', async () => {
+    await agency.clock.advanceTime(2 * MINUTE_MS);
+
+    expect(listSentAlertKinds()).toEqual(['noSignal']);
+    expect(agency.server.listRequests('PUT /watch-device')).toMatchObject([
+      { body: { paired: true } },
+    ]);
+  });
+
+  it('unpairs it once monitoring is turned off', async () => {
+    await phone.services.heartRate.changeSettings({ enabled: false });
+
+    await phone.restart();
+
+    expect(agency.server.listRequests('PUT /watch-device').at(-1).body.paired).toBe(false);
+  });
+});
+
+it('notifies the phone while the watch link does not answer', async () => {
+  await feedSamples([170, 170]);
+  watchLink.sendState = () => new Promise(() => undefined);
+
+  await feedSamples([170]);
+
+  expect(phone.platform.notifier.history).toMatchObject([{ title: 'High heart rate' }]);
+});
+
 it('raises nothing after monitoring is turned off', async () => {
   await phone.services.heartRate.changeSettings({ enabled: false });
 
@@ -141,7 +175,7 @@ it('does not count a license block as a gap', async () => {
   expect(listSentAlertKinds()).toEqual([]);
 });
 
-it('notifies a commander’s phone of a responder’s alert', async () => {
+it('notifies a commander’s phone and watch of a responder’s alert', async () => {
   const alert = {
     id: crypto.randomUUID(),
     userId: agency.marcus.id,
@@ -156,4 +190,5 @@ it('notifies a commander’s phone of a responder’s alert', async () => {
   expect(phone.platform.notifier.history).toMatchObject([
     { body: 'Marcus Reyes: 38 bpm for 30 seconds.' },
   ]);
+  expect(watchLink.state.alert.kind).toBe('checkPhone');
 });

@@ -57,7 +57,10 @@ export class HeartRateService {
     this.monitor = new HeartRateMonitor(context, this.settingsStore);
     this.noSignalTimer = new Timer(platform.clock, () => void refresh());
 
-    watch.setSamplesHandler((samples) => this.processSamples(samples));
+    watch.setHeartRateConsumer({
+      isMonitoringEnabled: async () => (await this.settingsStore.getSettings(database)).enabled,
+      storeSamples: (samples) => this.processSamples(samples),
+    });
     watch.store.subscribe((status, previousStatus) => {
       if (status.pairedWatch !== previousStatus.pairedWatch) void refresh();
     });
@@ -82,7 +85,7 @@ export class HeartRateService {
   /** Hides the alert on the phone and the wrist. It stays open for command. */
   async dismissAlert(): Promise<void> {
     this.store.setState({ activeAlert: null });
-    await this.watch.clearHeartRateAlert();
+    void this.watch.clearHeartRateAlert();
     await this.context.platform.notifier.dismissNotification(OWN_ALERT_NOTIFICATION_ID);
   }
 
@@ -99,8 +102,9 @@ export class HeartRateService {
   }
 
   private async processSamples(samples: Sample[]): Promise<void> {
-    const { clock, queues } = this.context;
+    const { clock, queues, session } = this.context;
     const { state, raisedAlerts } = await this.monitor.processSamples(samples);
+    if (!session.isActive()) return;
     const deadlineMs = state && getNoSignalDeadlineMs(state);
     if (deadlineMs === null) {
       this.noSignalTimer.cancel();
@@ -123,7 +127,8 @@ export class HeartRateService {
 
   private async showAlert(alert: HrAlertRequest): Promise<void> {
     this.store.setState({ activeAlert: alert });
-    await this.watch.raiseAlert(WATCH_ALERT_KINDS[alert.kind]);
+    // Not awaited: a slow watch link must not delay the notification, also past a sign-out.
+    void this.watch.raiseAlert(WATCH_ALERT_KINDS[alert.kind]);
     await this.context.platform.notifier.showNotification(createOwnNotification(alert));
   }
 }

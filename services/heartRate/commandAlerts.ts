@@ -22,7 +22,7 @@ export function notifyOfTeamAlerts(
     await platform.notifier.showNotification(
       createCommandNotification(alert, wearer?.displayName ?? 'A responder'),
     );
-    await watch.raiseAlert('message');
+    await watch.raiseAlert('checkPhone');
   }
 
   sync.onEvents(['hr_alert.raised', 'hr_alert.acknowledged'], async (transaction, events) => {

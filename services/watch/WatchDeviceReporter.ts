@@ -19,6 +19,16 @@ export class WatchDeviceReporter {
       isCounted: false,
       send: (body, signal) => context.api.put('/watch-device', { body, signal }),
     });
+    // The server ties a watch to a session, so the next session must report it again.
+    context.session.addLifecycle({
+      pause: (reason) => (reason === 'unauthorized' ? this.clearReportedDevice() : undefined),
+    });
+  }
+
+  /** The watch that the server has as paired with this phone, if any. */
+  async getReportedWatch(): Promise<WatchDeviceRequest | null> {
+    const device = await this.context.database.getValue<WatchDeviceRequest>(REPORTED_DEVICE_KEY);
+    return device?.paired ? device : null;
   }
 
   /** A phone that never had a watch reports nothing, so it cannot unpair another phone's watch. */
@@ -33,5 +43,11 @@ export class WatchDeviceReporter {
       await transaction.setValue(REPORTED_DEVICE_KEY, device);
       await this.reports.enqueue(transaction, platform.random.createUuid(), device);
     });
+  }
+
+  private clearReportedDevice(): Promise<void> {
+    return this.context.database.runTransaction((transaction) =>
+      transaction.setValue(REPORTED_DEVICE_KEY, null),
+    );
   }
 }

@@ -123,3 +123,28 @@ it('reports a watch to the server once, whatever its range', async () => {
 
   expect(agency.server.listRequests('PUT /watch-device')).toHaveLength(1);
 });
+
+it('reports a removed watch as unpaired', async () => {
+  watchLink.setPairedWatch(null);
+  await flushPromises();
+
+  expect(agency.server.listRequests('PUT /watch-device').at(-1).body.paired).toBe(false);
+});
+
+it('reports the watch again to the session that follows an expired one', async () => {
+  agency.server.endSessions(agency.dana, 'unauthorized');
+  await flushPromises();
+
+  await phone.signIn(agency.dana);
+
+  expect(agency.server.listRequests('PUT /watch-device')).toHaveLength(2);
+});
+
+it('does not pass an alert raised after sign-out on to the next user', async () => {
+  await phone.services.session.signOut();
+  await phone.services.watch.raiseAlert('hrHigh');
+
+  await phone.signIn(agency.marcus);
+
+  expect(watchLink.state).toMatchObject({ isSignedIn: true, alert: null });
+});

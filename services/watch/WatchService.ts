@@ -33,13 +33,20 @@ export interface WatchStatus {
   lastSeenAtMs: number | null;
 }
 
+export interface HeartRateConsumer {
+  isMonitoringEnabled(): Promise<boolean>;
+  /** Gets samples oldest first, on the server's clock, and must commit them. */
+  storeSamples(samples: Sample[]): Promise<void>;
+}
+
 /** Keeps the wrist's display current, and stores what the wearer and the sensor send back. */
 export class WatchService {
   readonly store = createStore<WatchStatus>(() => ({ pairedWatch: null, lastSeenAtMs: null }));
   private readonly inbox: NativeInbox<WatchEvent>;
   private readonly reporter: WatchDeviceReporter;
+  private readonly pairingTask = new SerialTask(() => this.refreshPairing());
   private readonly sendTask = new SerialTask(() => this.sendCurrentState());
-  private storeSamples: ((samples: Sample[]) => Promise<void>) | null = null;
+  private heartRateConsumer: HeartRateConsumer | null = null;
   private isHeartRateEnabled = false;
   private alert: WatchAlert | null = null;
   private sentStateJson: string | null = null;
@@ -51,7 +58,7 @@ export class WatchService {
     const { database, platform, session, tasks } = context;
     const { watchLink } = platform;
     const refreshPairing = (): Promise<void> =>
-      tasks.run('watch.refreshPairing', () => this.refreshPairing());
+      tasks.run('watch.refreshPairing', () => this.pairingTask.run());
     this.reporter = new WatchDeviceReporter(context);
 
     const unsubscribe = watchLink.onPairedWatchChange(() => void refreshPairing());
@@ -62,6 +69,7 @@ export class WatchService {
       activate: () => void refreshPairing(),
       pause: () => {
         this.alert = null;
+        this.isHeartRateEnabled = false;
         void this.sendState();
       },
       dispose: unsubscribe,
@@ -75,8 +83,9 @@ export class WatchService {
     });
   }
 
-  /** Vibrates the wrist. Never rejects. */
+  /** Vibrates the wrist, unless the session has ended meanwhile. Never rejects. */
   raiseAlert(kind: WatchAlert['kind']): Promise<void> {
+    if (!this.context.session.isActive()) return Promise.resolve();
     const { clock, random } = this.context.platform;
     this.alert = { id: random.createUuid(), kind, raisedAtMs: clock.getTimeMs() };
     return this.sendState();
@@ -92,9 +101,8 @@ export class WatchService {
     return this.sendState();
   }
 
-  /** `storeSamples` gets samples oldest first, on the server's clock, and must commit them. */
-  setSamplesHandler(storeSamples: (samples: Sample[]) => Promise<void>): void {
-    this.storeSamples = storeSamples;
+  setHeartRateConsumer(consumer: HeartRateConsumer): void {
+    this.heartRateConsumer = consumer;
   }
 
   /** Stores whatever the watch has sent and the app has not read yet. Never rejects. */
@@ -104,7 +112,8 @@ export class WatchService {
 
   private async refreshPairing(): Promise<void> {
     const { clock, platform, session } = this.context;
-    const pairedWatch = await platform.watchLink.getPairedWatch();
+    const pairedWatch =
+      (await platform.watchLink.getPairedWatch()) ?? (await this.getMonitoredWatch());
     const previousWatch = this.store.getState().pairedWatch;
     if (pairedWatch?.isReachable || previousWatch?.isReachable) {
       this.store.setState({ lastSeenAtMs: clock.getTimeMs() });
@@ -118,6 +127,20 @@ export class WatchService {
     await this.sendState();
   }
 
+  /**
+   * The system also reports no watch while its watch service is unavailable. Unpairing would turn
+   * monitoring off silently, so a monitored watch counts as out of range, which raises `noSignal`.
+   */
+  private async getMonitoredWatch(): Promise<PairedWatch | null> {
+    if (!this.context.session.isActive()) return null;
+    const reportedWatch = await this.reporter.getReportedWatch();
+    const isMonitored =
+      reportedWatch?.hasHrSensor && (await this.heartRateConsumer?.isMonitoringEnabled());
+    return isMonitored
+      ? { platform: 'watchB', hasHrSensor: true, isAppInstalled: true, isReachable: false }
+      : null;
+  }
+
   private async storeEvents(events: WatchEvent[]): Promise<void> {
     const { clock } = this.context;
     const samples: Sample[] = [];
@@ -128,7 +151,7 @@ export class WatchService {
         samples.push({ bpm: event.bpm, recordedAtMs: clock.toServerTimeMs(event.timestampMs) });
       }
     }
-    if (samples.length > 0) await this.storeSamples?.(samples);
+    if (samples.length > 0) await this.heartRateConsumer?.storeSamples(samples);
     this.store.setState({ lastSeenAtMs: clock.getTimeMs() });
   }
 
