@@ -44,26 +44,46 @@ func newLicenseCommand() *cli.Command {
 	}
 }
 
-func setLicense(ctx context.Context, command *cli.Command, app *application.Application, agency api.Agency) error {
-	update := license.Update{Type: api.LicenseType(command.String("type")), Status: api.LicenseStatus(command.String("status"))}
-	expiresAt, err := parseOptionalFlag(command, "expires-at", parseTime)
-	if err != nil {
-		return err
+func parseLicenseFlags(command *cli.Command) (update license.Update, err error) {
+	if command.IsSet("type") {
+		if update.Type, err = parseFlag(command, "type", license.ParseType); err != nil {
+			return update, err
+		}
 	}
-	if expiresAt != nil {
-		update.ExpiresAt = *expiresAt
+	if command.IsSet("status") {
+		if update.Status, err = parseFlag(command, "status", license.ParseStatus); err != nil {
+			return update, err
+		}
+	}
+	if command.IsSet("expires-at") {
+		if update.ExpiresAt, err = parseFlag(command, "expires-at", parseTime); err != nil {
+			return update, err
+		}
 	}
 	if update == (license.Update{}) {
-		return newUsageError(command, errors.New("expected at least one of --type, --status and --expires-at"))
+		return update, newUsageError(command, errors.New("expected at least one of --type, --status and --expires-at"))
+	}
+	return update, nil
+}
+
+func setLicense(ctx context.Context, command *cli.Command, app *application.Application, agency api.Agency) error {
+	update, err := parseLicenseFlags(command)
+	if err != nil {
+		return err
 	}
 	current, err := app.Licenses.Set(ctx, audit.CommandLineActor(), agency.ID, update)
 	if err != nil {
 		return err
 	}
-	if current.Status != api.LicenseStatusActive {
-		return printResult(command, current, "%s: %s. Its users are blocked.", agency.Code, formatLicense(current))
+	summary := fmt.Sprintf("%s: %s.", agency.Code, formatLicense(current))
+	switch {
+	case current.Status == api.LicenseStatusActive:
+		return printResult(command, current, "%s", summary)
+	case current.ExpiresAt.After(app.Clock.Now()):
+		return printResult(command, current, "%s Its users are blocked until you set --status active.", summary)
+	default:
+		return printResult(command, current, "%s Its users are blocked until you set a later --expires-at.", summary)
 	}
-	return printResult(command, current, "%s: %s.", agency.Code, formatLicense(current))
 }
 
 func showLicense(ctx context.Context, command *cli.Command, app *application.Application, agency api.Agency) error {

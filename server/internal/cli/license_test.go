@@ -41,6 +41,21 @@ func TestLicenseHistoryListsTheNewestChangeFirst(t *testing.T) {
 	assert.Equal(t, "active", changes[0].Status)
 }
 
+func TestLicenseChangeThatLeavesUsersBlockedNamesTheFlagToSet(t *testing.T) {
+	o := newOperator(t)
+
+	assert.Contains(t, o.requireSuccess("license set", "--status", "expired", "--expires-at", "2020-01-01T00:00:00Z"), "a later --expires-at")
+	assert.Contains(t, o.requireSuccess("license set", "--expires-at", "2999-01-01T00:00:00Z"), "--status active")
+}
+
+func TestInvalidLicenseFlagExitsWithUsageCode(t *testing.T) {
+	o := newOperator(t)
+
+	for _, arguments := range [][]string{{"--type", "trial"}, {"--status", "on"}, {"--type", "pilot", "--status", ""}} {
+		assert.Equal(t, cli.ExitUsage, o.run("license set", arguments...).exitCode, arguments)
+	}
+}
+
 func TestInvalidLicenseIsNotStored(t *testing.T) {
 	o := newOperator(t)
 	o.server.Exec("DELETE FROM licenses")

@@ -4,6 +4,7 @@ package license
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,4 +29,22 @@ func Get(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, now ti
 		status = api.LicenseStatusExpired
 	}
 	return &api.License{AgencyID: agencyID, Type: api.LicenseType(row.Type), Status: status, ExpiresAt: row.ExpiresAt}, nil
+}
+
+// ParseType accepts a license type in any letter case.
+func ParseType(text string) (api.LicenseType, error) {
+	licenseType := api.LicenseType(strings.ToLower(text))
+	if !licenseType.Valid() {
+		return "", fmt.Errorf("type must be annual or pilot; got %q", text)
+	}
+	return licenseType, nil
+}
+
+// ParseStatus accepts a license status in any letter case.
+func ParseStatus(text string) (api.LicenseStatus, error) {
+	status := api.LicenseStatus(strings.ToLower(text))
+	if !status.Valid() {
+		return "", fmt.Errorf("status must be active, expired or suspended; got %q", text)
+	}
+	return status, nil
 }

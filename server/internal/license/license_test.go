@@ -204,6 +204,29 @@ func TestRenewedLicenseGetsItsOwnNotices(t *testing.T) {
 	assert.Equal(t, 3, f.scanAt(renewedExpiryTime))
 }
 
+func TestReinstatedLicenseStillGetsItsNoticeAtExpiry(t *testing.T) {
+	f := setUp(t)
+	f.setLicense(license.Update{Status: api.LicenseStatusExpired})
+	f.scanAt(apitest.StartTime)
+	require.Contains(t, f.server.Mailbox.TakeMail(f.admin.Email).Body, "has expired")
+	f.setLicense(license.Update{Status: api.LicenseStatusActive})
+
+	f.scanAt(expiryTime)
+
+	assert.Equal(t, 1, f.waitForMailCount())
+}
+
+func TestChangeToAnExpiredLicenseRepeatsNoNotice(t *testing.T) {
+	f := setUp(t)
+	f.scanAt(expiryTime)
+	f.server.Mailbox.TakeMail(f.admin.Email)
+
+	f.setLicense(license.Update{Type: api.LicenseTypeAnnual})
+	f.scanAt(expiryTime)
+
+	assert.Zero(t, f.waitForMailCount())
+}
+
 func TestNoticesGoOnlyToTheAgencysActiveAdmins(t *testing.T) {
 	f := setUp(t)
 	f.agency.CreateUser(apitest.UserOptions{Role: api.RoleCommander})

@@ -5,8 +5,10 @@ import (
 	"fmt"
 	"time"
 
+	"readback/api"
 	"readback/internal/database"
 	"readback/internal/database/store"
+	"readback/internal/eventlog"
 	"readback/internal/mail"
 )
 
@@ -46,6 +48,19 @@ func (s *Service) sendDueNotices(ctx context.Context) error {
 		}
 		return nil
 	})
+}
+
+// resetExpiredNotices makes the notice at license.ExpiresAt due again if it was sent early, because
+// the status had been set to expired.
+func resetExpiredNotices(ctx context.Context, tx *eventlog.Tx, license store.License) error {
+	if license.Status == string(api.LicenseStatusExpired) || !license.ExpiresAt.After(tx.Now) {
+		return nil
+	}
+	err := tx.DeleteLicenseExpiredNotices(ctx, store.DeleteLicenseExpiredNoticesParams{AgencyID: tx.AgencyID, ExpiresAt: license.ExpiresAt})
+	if err != nil {
+		return fmt.Errorf("reset license notices: %w", err)
+	}
+	return nil
 }
 
 func buildNoticeMail(notice store.ClaimDueLicenseNoticesRow) mail.Message {

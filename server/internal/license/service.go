@@ -39,7 +39,7 @@ func (s *Service) loadEventData(ctx context.Context, queries *store.Queries, age
 	return map[eventlog.Key]any{{ID: agencyID}: license}, nil
 }
 
-// Update holds the fields to change. A zero field keeps its stored value; a first license needs
+// Update holds the parsed fields to change. A zero field keeps its stored value; a first license needs
 // Type and ExpiresAt, and is active unless Status says otherwise.
 type Update struct {
 	Type      api.LicenseType
@@ -76,16 +76,10 @@ func applyUpdate(license store.License, update Update) (store.License, error) {
 	if !update.ExpiresAt.IsZero() {
 		license.ExpiresAt = clock.Normalize(update.ExpiresAt)
 	}
-	switch {
-	case license.Type == "" || license.ExpiresAt.IsZero():
+	if license.Type == "" || license.ExpiresAt.IsZero() {
 		return license, errors.New("an agency's first license needs a type and an expiry time")
-	case !api.LicenseType(license.Type).Valid():
-		return license, fmt.Errorf("type must be annual or pilot; got %q", license.Type)
-	case !api.LicenseStatus(license.Status).Valid():
-		return license, fmt.Errorf("status must be active, expired or suspended; got %q", license.Status)
-	default:
-		return license, nil
 	}
+	return license, nil
 }
 
 func saveLicense(ctx context.Context, tx *eventlog.Tx, actor audit.Actor, license store.License) error {
@@ -101,6 +95,9 @@ func saveLicense(ctx context.Context, tx *eventlog.Tx, actor audit.Actor, licens
 	})
 	if err != nil {
 		return fmt.Errorf("store license history: %w", err)
+	}
+	if err := resetExpiredNotices(ctx, tx, license); err != nil {
+		return err
 	}
 	tx.Emit(eventlog.LicenseUpdated, tx.AgencyID, eventlog.Audience{Agency: true})
 	return audit.Record(ctx, tx.Queries, audit.Entry{

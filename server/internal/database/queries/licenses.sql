@@ -33,3 +33,7 @@ FROM claimed
 JOIN users ON users.id = claimed.user_id
 JOIN agencies ON agencies.id = users.agency_id
 JOIN licenses ON licenses.agency_id = agencies.id;
+
+-- name: DeleteLicenseExpiredNotices :exec
+DELETE FROM license_notices USING users
+WHERE users.id = license_notices.user_id AND users.agency_id = $1 AND license_notices.expires_at = $2 AND license_notices.kind = 'expired';
