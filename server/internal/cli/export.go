@@ -2,6 +2,7 @@ package cli
 
 import (
 	"context"
+	"errors"
 	"path/filepath"
 	"strconv"
 
@@ -36,6 +37,9 @@ func exportRecords(ctx context.Context, command *cli.Command, app *application.A
 	}
 	if request.To, err = parseFlag(command, "to", parseTime); err != nil {
 		return err
+	}
+	if !request.From.Before(request.To) {
+		return newUsageError(command, errors.New("--to must be later than --from"))
 	}
 	if request.Format, err = parseFlag(command, "format", export.ParseFormat); err != nil {
 		return err

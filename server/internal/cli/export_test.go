@@ -124,6 +124,15 @@ func TestCSVExportKeepsFormulasAsTextAndNumbersAsNumbers(t *testing.T) {
 	assert.Contains(t, readExportedText(t, directory, "fixes.csv"), ",-122.3320708,")
 }
 
+func TestExportRefusesAnEmptyRange(t *testing.T) {
+	o := newOperator(t)
+
+	result := o.run("export", "--from", "2027-03-01T00:00:00Z", "--to", "2027-03-01T00:00:00Z", "--output", filepath.Join(t.TempDir(), "export"))
+
+	assert.Equal(t, cli.ExitUsage, result.exitCode)
+	assert.Contains(t, result.stderr, "--to must be later than --from")
+}
+
 func TestExportIsAudited(t *testing.T) {
 	o := newOperator(t)
 

@@ -28,7 +28,8 @@ func TestInvalidCommandLineExitsWithUsageCode(t *testing.T) {
 		"user remove":                 `unknown command "remove"`,
 		"user list":                   `"agency" not set`,
 		"user list --agency A --fast": "-fast",
-		"user import --agency A":      "missing argument FILE",
+		"user revoke-tokens --agency A --email a@example.org --email b@example.org": "can't duplicate this flag",
+		"user import --agency A":                      "missing argument FILE",
 		"agency create --code A --name Harbor County": `unexpected argument "County"`,
 	} {
 		result := runReadback(t, strings.Fields(commandLine)...)

@@ -23,11 +23,17 @@ func (e usageError) Error() string {
 	return fmt.Sprintf("%v\nSee '%s --help'.", e.err, e.commandName)
 }
 
-// configureUsageErrors makes command and its subcommands report a usageError for a bad flag, an
-// unknown subcommand or a wrong argument count.
+// configureUsageErrors makes command and its subcommands report a usageError for a bad or repeated
+// flag, an unknown subcommand or a wrong argument count.
 func configureUsageErrors(command *cli.Command) {
 	command.OnUsageError = func(_ context.Context, failed *cli.Command, err error, _ bool) error {
 		return newUsageError(failed, err)
+	}
+	for _, flag := range command.Flags {
+		// By default the last value wins, so "--email A --email B" would silently skip A.
+		if stringFlag, isString := flag.(*cli.StringFlag); isString {
+			stringFlag.OnlyOnce = true
+		}
 	}
 	for _, subcommand := range command.Commands {
 		configureUsageErrors(subcommand)

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"github.com/urfave/cli/v3"
+	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/htmlindex"
 
 	"readback/api"
@@ -57,7 +58,7 @@ func importUsers(ctx context.Context, command *cli.Command, app *application.App
 }
 
 func readRoster(command *cli.Command) (roster.Roster, error) {
-	textEncoding, err := parseFlag(command, "encoding", htmlindex.Get)
+	textEncoding, err := parseFlag(command, "encoding", parseEncoding)
 	if err != nil {
 		return roster.Roster{}, err
 	}
@@ -71,6 +72,14 @@ func readRoster(command *cli.Command) (roster.Roster, error) {
 		return roster.Roster{}, fmt.Errorf("nothing was imported from %s:\n%w", path, err)
 	}
 	return parsed, nil
+}
+
+func parseEncoding(name string) (encoding.Encoding, error) {
+	textEncoding, err := htmlindex.Get(name)
+	if err != nil {
+		return nil, fmt.Errorf("must be an encoding such as utf-8, windows-1252 or macintosh; got %q", name)
+	}
+	return textEncoding, nil
 }
 
 func formatImportReport(report importReport) [][]string {

@@ -38,9 +38,6 @@ type File struct {
 // Write creates request.OutputDirectory, readable only by its owner, with one file per dataset. All
 // files show the same instant of the database. A failed export leaves no directory.
 func Write(ctx context.Context, dependencies core.Dependencies, actor audit.Actor, request Request) ([]File, error) {
-	if !request.From.Before(request.To) {
-		return nil, errors.New("the range must end after it starts")
-	}
 	if err := os.Mkdir(request.OutputDirectory, 0o700); err != nil {
 		return nil, fmt.Errorf("create a new output directory: %w", err)
 	}

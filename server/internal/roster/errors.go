@@ -9,7 +9,7 @@ import (
 const maxReportedErrorCount = 50
 
 var errUndecodableText = errors.New(`the text cannot be decoded; save the sheet as "CSV UTF-8", ` +
-	`or name the file's encoding, for example --encoding windows-1252`)
+	`or pass --encoding windows-1252 (Windows) or macintosh (Mac) and check the names with --dry-run`)
 
 // CellError locates an invalid cell. Line and Column count from 1.
 type CellError struct {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"reflect"
+	"slices"
 	"strings"
 
 	"golang.org/x/text/encoding"
@@ -15,6 +16,9 @@ import (
 )
 
 var lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
+// formulaErrors are the values that a spreadsheet saves for a formula that failed, such as a lookup without a match.
+var formulaErrors = []string{"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!", "#ERROR!"}
 
 // Roster is the content of a roster file.
 type Roster struct {
@@ -88,6 +92,9 @@ func parseUser(header header, row row) (directory.UserInput, CellErrors) {
 }
 
 func setField(user *directory.UserInput, column column, cell string) (err error) {
+	if column != ignoredColumn && slices.Contains(formulaErrors, strings.TrimSpace(cell)) {
+		return fmt.Errorf("%s is a formula's error; correct or clear the cell", strings.TrimSpace(cell))
+	}
 	switch column {
 	case emailColumn:
 		user.Email, err = directory.ParseEmail(cell)

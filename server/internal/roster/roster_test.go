@@ -121,6 +121,7 @@ func TestParseRefusesInvalidRoster(t *testing.T) {
 		{"long name", headerLine + "bob@example.org," + strings.Repeat("é", 101), "at most 100 characters; got 101"},
 		{"control character", headerLine + "bob@example.org,Bob\x1b[2J", "line 2, column 2 (name)"},
 		{"unknown role", headerLine + "bob@example.org,Bob,chief", `line 2, column 3 (role): role must be responder, commander or admin; got "chief"`},
+		{"failed formula", headerLine + "bob@example.org,Bob,,,#N/A", "line 2, column 5 (teams): #N/A is a formula's error"},
 		{"conflicting rows", plain + "ZOE@example.org,Zoe", "line 3, column 1 (email): zoe@example.org is also on line 2"},
 		{"unquoted delimiter", headerLine + "bob@example.org,Bob,,,North,Rescue", `line 2, column 6: "Rescue" is beyond the header's 5 columns`},
 		{"unterminated quote", headerLine + "bob@example.org,\"Bob\n" + userLine, "line 2, column 2 (name): a cell that starts with"},
