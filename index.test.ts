@@ -13,6 +13,7 @@ jest.mock('@/modules/readback', () => {
   return {
     ...jest.requireActual('@/modules/readback'),
     getAlertsModule: createNativeModuleMock,
+    getClockModule: () => ({ getTimeSinceBootMs: () => performance.now() }),
     getConnectionModule: createNativeModuleMock,
     getWatchLinkModule: createNativeModuleMock,
   };

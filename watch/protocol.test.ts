@@ -125,13 +125,15 @@ describe('the native modules', () => {
     ['AlertsModule', `${SWIFT_MODULES}/AlertsModule.swift`],
     ['WatchLinkModule', `${KOTLIN_MODULES}/WatchLinkModule.kt`],
     ['WatchLinkModule', `${SWIFT_MODULES}/WatchLinkModule.swift`],
+    ['ClockModule', `${KOTLIN_MODULES}/ClockModule.kt`],
+    ['ClockModule', `${SWIFT_MODULES}/ClockModule.swift`],
     ['ConnectionModule', `${KOTLIN_MODULES}/ConnectionModule.kt`],
   ])('implement the name and functions of %s in %s', (typeName, file) => {
     const source = readText(file);
     const expectedFunctions = findAll(readBindingType(typeName), /^\s+(?!addListener)(\w+)\(/gm);
     const [moduleName] = findAll(source, /Name\("(\w+)"\)/g);
 
-    expect(findAll(source, /AsyncFunction\S*?\("(\w+)"\)/g)).toEqual(expectedFunctions);
+    expect(findAll(source, /Function\S*?\("(\w+)"\)/g)).toEqual(expectedFunctions);
     expect(bindings).toContain(`requireNativeModule<${typeName}>('${moduleName}')`);
   });
 

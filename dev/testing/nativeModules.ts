@@ -10,7 +10,7 @@ export interface NativeModuleMock extends Record<FunctionName, jest.Mock> {
   emitEvent(eventName: string): void;
 }
 
-/** Stands in for the three modules under modules/readback, which share no function name. */
+/** Stands in for the asynchronous modules under modules/readback, which share no function name. */
 export function createNativeModuleMock(): NativeModuleMock {
   const listeners = new Set<{ eventName: string; listener: () => void }>();
   const createAsyncMock = (result?: unknown): jest.Mock => jest.fn(async () => result);

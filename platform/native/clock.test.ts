@@ -1,16 +1,17 @@
 import { createClock } from './clock';
 
+jest.mock('@/modules/readback', () => ({
+  getClockModule: () => ({ getTimeSinceBootMs: () => 86_400_000 }),
+}));
 jest.useFakeTimers();
 
 const clock = createClock();
 
-it('keeps monotonic time when the wall clock is set back', () => {
-  const startMs = clock.getMonotonicMs();
-
+it('takes monotonic time from the time since boot, whatever the wall clock says', () => {
   jest.setSystemTime(1_000);
 
   expect(clock.getTimeMs()).toBe(1_000);
-  expect(clock.getMonotonicMs()).toBeGreaterThanOrEqual(startMs);
+  expect(clock.getMonotonicMs()).toBe(86_400_000);
 });
 
 it('runs a timer unless it was cancelled', () => {

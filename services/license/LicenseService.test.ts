@@ -201,6 +201,42 @@ describe("the phone's clock", () => {
     expect(phone.getStatus()).toBe('licenseBlocked');
   });
 
+  it('does not extend the license by the time that the app was closed', async () => {
+    const phone = await signInWithTimeLeft(HOUR_MS);
+    await phone.setConnected(false);
+    await phone.stop();
+    agency.clock.skipTime(HOUR_MS);
+
+    phone.platform.clock.shiftWallClock(-30 * DAY_MS);
+    await phone.start();
+
+    expect(phone.getStatus()).toBe('licenseBlocked');
+  });
+
+  it('does not block an offline phone when set forward while the app runs', async () => {
+    const phone = await signInWithTimeLeft(DAY_MS);
+    await phone.setConnected(false);
+
+    phone.platform.clock.shiftWallClock(1_000 * DAY_MS);
+    await agency.clock.advanceTime(MINUTE_MS);
+    await phone.restart();
+
+    expect(phone.getStatus()).toBe('active');
+  });
+
+  it('does not block an offline phone when a setback is corrected between launches', async () => {
+    const phone = await signInWithTimeLeft(DAY_MS);
+    await phone.setConnected(false);
+    phone.platform.clock.shiftWallClock(-1_000 * DAY_MS);
+    await phone.restart();
+    await phone.stop();
+
+    phone.platform.clock.shiftWallClock(1_000 * DAY_MS);
+    await phone.start();
+
+    expect(phone.getStatus()).toBe('active');
+  });
+
   it('does not lift a block when set back between launches', async () => {
     const phone = await signInWithTimeLeft(10_000);
     await phone.setConnected(false);

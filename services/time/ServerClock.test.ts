@@ -1,7 +1,8 @@
 import { createFakeClock, type FakeClock } from '@/dev/fakes/clock';
 
-import { HOUR_MS } from './durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { ServerClock } from './ServerClock';
+import type { SqlReader } from '../database/SqlReader';
 
 let deviceClock: FakeClock;
 let clock: ServerClock;
@@ -26,10 +27,13 @@ it('is not moved by a response that was slow to arrive', () => {
   expect(clock.getTimeMs()).toBe(startTimeMs);
 });
 
-it('counts deep sleep, during which only the wall clock advances', () => {
-  deviceClock.shiftWallClock(HOUR_MS);
+it.each([
+  ['forward', HOUR_MS],
+  ['back', -HOUR_MS],
+])('is not moved when the wall clock is set %s', (_direction, offsetMs) => {
+  deviceClock.shiftWallClock(offsetMs);
 
-  expect(clock.getTimeMs()).toBe(startTimeMs + HOUR_MS);
+  expect(clock.getTimeMs()).toBe(startTimeMs);
 });
 
 it('keeps running when the wall clock is set back in small steps', () => {
@@ -40,4 +44,29 @@ it('keeps running when the wall clock is set back in small steps', () => {
   }
 
   expect(clock.getTimeMs()).toBe(startTimeMs + 60_000);
+});
+
+describe('after a reboot', () => {
+  /** Restores a clock that was stored at `startTimeMs`, a week after the previous boot. */
+  async function restoreClock(offsetMs: number): Promise<void> {
+    const storedClock = { timeMs: startTimeMs, offsetMs, monotonicMs: 7 * DAY_MS };
+    await clock.restore({ getValue: async () => storedClock } as unknown as SqlReader);
+  }
+
+  it('counts the time without power by the wall clock and the stored offset', async () => {
+    deviceClock.shiftWallClock(DAY_MS - 10 * MINUTE_MS);
+
+    await restoreClock(10 * MINUTE_MS);
+
+    expect(clock.getTimeMs()).toBe(startTimeMs + DAY_MS);
+  });
+
+  it('counts the time since boot when the wall clock was reset', async () => {
+    deviceClock.shiftWallClock(-startTimeMs);
+    deviceClock.skipTime(HOUR_MS);
+
+    await restoreClock(0);
+
+    expect(clock.getTimeMs()).toBe(startTimeMs + HOUR_MS);
+  });
 });

@@ -1,6 +1,6 @@
 import type { DeviceClock } from '@/platform/clock';
 
-import { SECOND_MS } from './durations';
+import { DAY_MS, HOUR_MS, SECOND_MS } from './durations';
 import type { Database } from '../database/Database';
 import type { SqlReader } from '../database/SqlReader';
 
@@ -12,15 +12,16 @@ const SAVE_INTERVAL_MS = 30 * SECOND_MS;
 interface StoredClock {
   offsetMs: number;
   timeMs: number;
+  monotonicMs: number;
 }
 
 /**
- * The server's time, estimated as the phone's wall clock plus an offset. Setting the phone's clock
- * back increases the offset by the same amount, so only the server can move this clock back.
+ * The server's time, estimated as the phone's wall clock plus an offset. While the app runs, a change
+ * of the wall clock changes the offset by the opposite amount, so only the server can move this clock.
  */
 export class ServerClock {
   private offsetMs = 0;
-  /** The largest value seen of wall clock minus monotonic clock. Sleep increases the difference. */
+  /** Wall clock minus monotonic clock, which changes only when the wall clock is set. */
   private wallOriginMs: number;
   private storedClock: StoredClock | null = null;
 
@@ -39,7 +40,7 @@ export class ServerClock {
 
   /** Converts a reading of the phone's wall clock, such as the time of a fix. */
   toServerTimeMs(deviceTimeMs: number): number {
-    this.compensateForSetback();
+    this.compensateForWallClockChange();
     return deviceTimeMs + this.offsetMs;
   }
 
@@ -55,18 +56,29 @@ export class ServerClock {
     }
   }
 
-  /** Resumes from the stored offset, and no earlier than the time at which it was stored. */
+  /** Resumes from the stored offset, and no earlier than the monotonic clock proves. */
   async restore(reader: SqlReader): Promise<void> {
     this.storedClock = await reader.getValue<StoredClock>(STORAGE_KEY);
-    if (this.storedClock) {
-      this.compensateForSetback();
-      const { offsetMs, timeMs } = this.storedClock;
-      this.offsetMs = Math.max(offsetMs, timeMs - this.deviceClock.getTimeMs());
+    if (!this.storedClock) {
+      return;
     }
+    this.compensateForWallClockChange();
+    const { offsetMs } = this.storedClock;
+    const earliestTimeMs = getEarliestTimeMs(this.storedClock, this.deviceClock.getMonotonicMs());
+    const minOffsetMs = earliestTimeMs - this.deviceClock.getTimeMs();
+    // A wall clock that was days slow and has caught up was corrected, so its offset is obsolete.
+    const wasCorrected = offsetMs > DAY_MS && minOffsetMs < HOUR_MS;
+    const resumedOffsetMs = wasCorrected ? 0 : offsetMs;
+    // Keeping the offset within the tolerance gives a fix that is read twice the same timestamp.
+    this.offsetMs = minOffsetMs - resumedOffsetMs > TOLERANCE_MS ? minOffsetMs : resumedOffsetMs;
   }
 
   async save(database: Database): Promise<void> {
-    const clock: StoredClock = { timeMs: this.getTimeMs(), offsetMs: this.offsetMs };
+    const clock: StoredClock = {
+      timeMs: this.getTimeMs(),
+      offsetMs: this.offsetMs,
+      monotonicMs: this.deviceClock.getMonotonicMs(),
+    };
     await database.runTransaction((transaction) => transaction.setValue(STORAGE_KEY, clock));
     this.storedClock = clock;
   }
@@ -79,14 +91,19 @@ export class ServerClock {
     );
   }
 
-  private compensateForSetback(): void {
+  private compensateForWallClockChange(): void {
     const originMs = this.deviceClock.getTimeMs() - this.deviceClock.getMonotonicMs();
-    const setbackMs = Math.round(this.wallOriginMs - originMs);
-    if (setbackMs > TOLERANCE_MS) {
-      this.offsetMs += setbackMs;
-      this.wallOriginMs = originMs;
-    } else if (setbackMs < 0) {
+    const changeMs = Math.round(originMs - this.wallOriginMs);
+    if (Math.abs(changeMs) > TOLERANCE_MS) {
+      this.offsetMs -= changeMs;
       this.wallOriginMs = originMs;
     }
   }
+}
+
+/** A monotonic clock that has decreased means a reboot. The time without power is unknown. */
+function getEarliestTimeMs(storedClock: StoredClock, monotonicMs: number): number {
+  const hasRebooted = monotonicMs < storedClock.monotonicMs;
+  const elapsedMs = hasRebooted ? monotonicMs : monotonicMs - storedClock.monotonicMs;
+  return storedClock.timeMs + Math.round(elapsedMs);
 }
