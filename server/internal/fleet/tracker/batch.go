@@ -45,7 +45,7 @@ func ParseBatch(body []byte, options Options) ([]Position, error) {
 			payload.CheckIdentifier(prefix+"externalId", position.ExternalID),
 			problem.ValidateText(prefix+"unit", position.Unit, payload.MaxUnitNameLength),
 			position.setCoordinates(prefix+"lat", item.Lat, prefix+"lon", item.Lon),
-			position.setRecordedAt(prefix+"recordedAt", item.RecordedAt, options.TimeZone),
+			position.setRecordedAt(prefix+"recordedAt", item.RecordedAt, options),
 		)
 		if err != nil {
 			return nil, err

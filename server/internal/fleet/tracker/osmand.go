@@ -45,7 +45,7 @@ func ParseOsmAndJSON(body []byte, options Options) ([]Position, error) {
 	err := cmp.Or(
 		payload.CheckIdentifier("device_id", position.ExternalID),
 		position.setCoordinates("location.coords.latitude", coords.Latitude, "location.coords.longitude", coords.Longitude),
-		position.setRecordedAt("location.timestamp", message.Location.Timestamp, options.TimeZone),
+		position.setRecordedAt("location.timestamp", message.Location.Timestamp, options),
 	)
 	if err != nil {
 		return nil, err
@@ -130,7 +130,7 @@ func (position *Position) setOsmAndTimestamp(text string, options Options) (err 
 		if strings.Contains(text, "T") {
 			text = strings.Replace(text, " ", "+", 1)
 		}
-		return position.setRecordedAt("timestamp", text, options.TimeZone)
+		return position.setRecordedAt("timestamp", text, options)
 	}
 	if !(epoch >= 0 && epoch <= maxEpochSeconds*1000) {
 		return problem.Invalid("timestamp", "must be in epoch seconds or milliseconds; got %.40q", text)

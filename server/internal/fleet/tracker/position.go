@@ -58,10 +58,10 @@ func (position *Position) setCoordinates(latField string, lat *float64, lonField
 }
 
 // setRecordedAt stores the ISO 8601 time in value.
-func (position *Position) setRecordedAt(field, value string, zone *time.Location) (err error) {
+func (position *Position) setRecordedAt(field, value string, options Options) (err error) {
 	if value == "" {
 		return payload.NewRequiredError(field)
 	}
-	position.RecordedAt, err = payload.ParseTime(field, value, zone)
+	position.RecordedAt, err = payload.ParseTime(field, value, options.TimeZone, options.ReceivedAt)
 	return err
 }

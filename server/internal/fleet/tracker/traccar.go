@@ -44,7 +44,7 @@ func ParseTraccar(body []byte, options Options) ([]Position, error) {
 	err := cmp.Or(
 		payload.CheckIdentifier("device.uniqueId", position.ExternalID),
 		position.setCoordinates("position.latitude", report.Latitude, "position.longitude", report.Longitude),
-		position.setRecordedAt("position.fixTime", report.FixTime, options.TimeZone),
+		position.setRecordedAt("position.fixTime", report.FixTime, options),
 	)
 	if err != nil {
 		return nil, err

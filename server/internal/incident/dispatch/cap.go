@@ -11,6 +11,9 @@ import (
 	"readback/internal/problem"
 )
 
+// maxAlertCount bounds how long one envelope holds the agency's event log lock.
+const maxAlertCount = 100
+
 var prioritiesBySeverity = map[string]api.IncidentPriority{
 	"extreme":  api.IncidentPriorityCritical,
 	"severe":   api.IncidentPriorityHigh,
@@ -34,12 +37,15 @@ func ParseCAP(body []byte, options Options) ([]Update, error) {
 	if len(alerts) == 0 {
 		return nil, problem.Invalid("alert", "is required: the XML has no CAP alert element")
 	}
+	if len(alerts) > maxAlertCount {
+		return nil, problem.Invalid("body", "must have at most %d alert elements; got %d", maxAlertCount, len(alerts))
+	}
 	var updates []Update
 	for _, alert := range alerts {
 		if alert.isIgnored() {
 			continue
 		}
-		update, err := alert.toUpdate(options.TimeZone)
+		update, err := alert.toUpdate(options)
 		if err != nil {
 			return nil, err
 		}
@@ -53,15 +59,15 @@ func (alert capAlert) isIgnored() bool {
 	return status == "system" || status == "draft" || messageType == "ack" || messageType == "error"
 }
 
-func (alert capAlert) toUpdate(zone *time.Location) (Update, error) {
+func (alert capAlert) toUpdate(options Options) (Update, error) {
 	if alert.Identifier == "" {
 		return Update{}, payload.NewRequiredError("identifier")
 	}
-	sentAt, err := payload.ParseTime("sent", string(alert.Sent), zone)
+	sentAt, err := options.parseTime("sent", string(alert.Sent))
 	if err != nil {
 		return Update{}, err
 	}
-	thread := append(parseReferences(string(alert.References), zone), capReference{string(alert.Identifier), sentAt})
+	thread := append(parseReferences(string(alert.References), options), capReference{string(alert.Identifier), sentAt})
 	status := alert.Status.toLower()
 	update := Update{ExternalID: thread[0].identifier, UpdatedAt: &sentAt, IsTestMessage: status == "test" || status == "exercise"}
 	if incidents := strings.Fields(string(alert.Incidents)); len(incidents) > 0 {
@@ -83,7 +89,7 @@ func (alert capAlert) toUpdate(zone *time.Location) (Update, error) {
 	if len(infos) == 0 {
 		return Update{}, problem.Invalid("info", "is required unless msgType is Cancel")
 	}
-	infos[0].readInto(&update, zone)
+	infos[0].readInto(&update, options.TimeZone)
 	if update.Title == "" {
 		return Update{}, problem.Invalid("event", "or headline is required")
 	}
@@ -93,11 +99,11 @@ func (alert capAlert) toUpdate(zone *time.Location) (Update, error) {
 
 // parseReferences reads "sender,identifier,sent" triples, earliest first. Triples are found by their
 // time, because feeds join them with commas as well as spaces and put spaces in the sender.
-func parseReferences(text string, zone *time.Location) []capReference {
+func parseReferences(text string, options Options) []capReference {
 	var references []capReference
 	tokens := splitOnCommaOrSpace(text)
 	for index := 1; index < len(tokens); index++ {
-		if sentAt, err := payload.ParseTime("references", tokens[index], zone); err == nil {
+		if sentAt, err := options.parseTime("references", tokens[index]); err == nil {
 			references = append(references, capReference{tokens[index-1], sentAt})
 		}
 	}
@@ -136,7 +142,7 @@ func (info capInfo) readInto(update *Update, zone *time.Location) {
 	}
 	// Without a readable expiry, the auto-close time ends the incident.
 	update.ExpiresAt.IsPresent = true
-	if expiresAt, err := payload.ParseTime("expires", string(info.Expires), zone); err == nil {
+	if expiresAt, err := payload.ParseExpiry("expires", string(info.Expires), zone); err == nil {
 		update.ExpiresAt.Value = &expiresAt
 		if !expiresAt.After(*update.UpdatedAt) {
 			update.Status = api.IncidentStatusClosed

@@ -195,6 +195,20 @@ func TestParseCAPDoesNotExpandDeclaredEntities(t *testing.T) {
 	assertInvalidField(t, "body", err)
 }
 
+func TestParseCAPRefusesEnvelopeWithOver100Alerts(t *testing.T) {
+	_, err := dispatch.ParseCAP([]byte("<feed>"+strings.Repeat(floodAlert, 101)+"</feed>"), newOptions())
+
+	assert.ErrorContains(t, err, "at most 100 alert elements")
+}
+
+func TestParseCAPRefuses1000References(t *testing.T) {
+	references := "<references>" + strings.Repeat("county,FL-1,2027-03-01T13:00:00-06:00 ", 1000) + "</references>"
+
+	_, err := dispatch.ParseCAP(editAlert("<info>", references+"<info>"), newOptions())
+
+	assertInvalidField(t, "references", err)
+}
+
 func FuzzParseCAP(f *testing.F) {
 	f.Add(editAlert())
 	f.Add(editAlert(">Alert<", ">Cancel<", "<info>", "<references>s,FL-1,2027-03-01T19:00:00Z,</references><info>"))

@@ -88,9 +88,9 @@ func ParseJSON(body []byte, options Options) (Update, error) {
 		document.readPriority(&update, options),
 		document.readPosition(&update),
 		document.readArea(&update),
-		document.readTimes(&update, options.TimeZone),
-		document.readNotes(&update, options.TimeZone),
-		document.readUnits(&update, options.TimeZone),
+		document.readTimes(&update, options),
+		document.readNotes(&update, options),
+		document.readUnits(&update, options),
 	)
 	if err != nil {
 		return Update{}, err
@@ -137,11 +137,8 @@ func (document jsonIncident) readPosition(update *Update) error {
 		return problem.Invalid("lat", "is required when lon is given")
 	case lon == nil:
 		return problem.Invalid("lon", "is required when lat is given")
-	case *lat == 0 && *lon == 0:
-		// Dispatch systems send (0, 0) for an address that they could not locate.
-		update.Position = NewNullable[api.Coordinate](nil)
 	default:
-		update.Position = NewNullable(&api.Coordinate{Lat: *lat, Lon: *lon})
+		update.setPosition(*lat, *lon)
 	}
 	return nil
 }
@@ -181,23 +178,27 @@ func (document jsonIncident) readArea(update *Update) error {
 	return nil
 }
 
-func (document jsonIncident) readTimes(update *Update, zone *time.Location) (err error) {
-	if update.ReportedAt, err = parseOptionalTime("reportedAt", document.ReportedAt, zone); err != nil {
+func (document jsonIncident) readTimes(update *Update, options Options) (err error) {
+	if update.ReportedAt, err = parseOptionalTime("reportedAt", document.ReportedAt, options); err != nil {
 		return err
 	}
-	if update.UpdatedAt, err = parseOptionalTime("updatedAt", document.UpdatedAt, zone); err != nil {
+	if update.UpdatedAt, err = parseOptionalTime("updatedAt", document.UpdatedAt, options); err != nil {
 		return err
 	}
-	update.ExpiresAt.IsPresent = document.ExpiresAt.IsPresent
-	if document.ExpiresAt.Value != nil {
-		update.ExpiresAt.Value, err = parseOptionalTime("expiresAt", *document.ExpiresAt.Value, zone)
+	text := document.ExpiresAt.Value
+	if text == nil || *text == "" {
+		// Null clears the expiry. Absent and empty values leave it.
+		update.ExpiresAt.IsPresent = document.ExpiresAt.IsPresent && text == nil
+		return nil
 	}
+	expiresAt, err := payload.ParseExpiry("expiresAt", *text, options.TimeZone)
+	update.ExpiresAt = NewNullable(&expiresAt)
 	return err
 }
 
-func (document jsonIncident) readNotes(update *Update, zone *time.Location) error {
+func (document jsonIncident) readNotes(update *Update, options Options) error {
 	for index, note := range document.Notes {
-		createdAt, err := parseOptionalTime(fmt.Sprintf("notes[%d].createdAt", index), note.CreatedAt, zone)
+		createdAt, err := parseOptionalTime(fmt.Sprintf("notes[%d].createdAt", index), note.CreatedAt, options)
 		if err != nil {
 			return err
 		}
@@ -206,7 +207,7 @@ func (document jsonIncident) readNotes(update *Update, zone *time.Location) erro
 	return nil
 }
 
-func (document jsonIncident) readUnits(update *Update, zone *time.Location) error {
+func (document jsonIncident) readUnits(update *Update, options Options) error {
 	for index, unit := range document.Units {
 		field := fmt.Sprintf("units[%d]", index)
 		if unit.Name == "" {
@@ -215,7 +216,7 @@ func (document jsonIncident) readUnits(update *Update, zone *time.Location) erro
 		if unit.Status != "" && !unit.Status.Valid() {
 			return problem.Invalid(field+".status", "must be one of dispatched, enRoute, onScene, cleared; got %.40q", unit.Status)
 		}
-		changedAt, err := parseOptionalTime(field+".changedAt", unit.ChangedAt, zone)
+		changedAt, err := parseOptionalTime(field+".changedAt", unit.ChangedAt, options)
 		if err != nil {
 			return err
 		}
@@ -224,11 +225,11 @@ func (document jsonIncident) readUnits(update *Update, zone *time.Location) erro
 	return nil
 }
 
-func parseOptionalTime(field, value string, zone *time.Location) (*time.Time, error) {
+func parseOptionalTime(field, value string, options Options) (*time.Time, error) {
 	if value == "" {
 		return nil, nil
 	}
-	parsed, err := payload.ParseTime(field, value, zone)
+	parsed, err := options.parseTime(field, value)
 	if err != nil {
 		return nil, err
 	}

@@ -130,6 +130,13 @@ func TestParseJSONNamesInvalidField(t *testing.T) {
 	}
 }
 
+func TestParseJSONKeepsExpiryForEmptyValue(t *testing.T) {
+	update, err := parseJSONFields(`"expiresAt": ""`)
+
+	require.NoError(t, err)
+	assert.False(t, update.ExpiresAt.IsPresent)
+}
+
 func FuzzParseJSON(f *testing.F) {
 	f.Add([]byte(completeJSON))
 	f.Add([]byte(`{"externalId": 7, "title": "Fire", "lat": null, "lon": null, "units": [4, null], "notes": [null]}`))

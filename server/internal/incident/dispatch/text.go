@@ -8,6 +8,7 @@ import (
 
 	"readback/api"
 	"readback/internal/geo"
+	"readback/internal/integration/payload"
 	"readback/internal/problem"
 )
 
@@ -136,10 +137,7 @@ func (page *page) readPosition() {
 		page.keepAsNotes("GPS")
 		return
 	}
-	// Dispatch systems send (0, 0) for an address that they could not locate.
-	if numbers[0] != 0 || numbers[1] != 0 {
-		page.update.Position = NewNullable(&api.Coordinate{Lat: numbers[0], Lon: numbers[1]})
-	}
+	page.update.setPosition(numbers[0], numbers[1])
 }
 
 func (page *page) readReportTime(options Options) {
@@ -152,12 +150,13 @@ func (page *page) readReportTime(options Options) {
 }
 
 func parseReportTime(dateText, clockText string, options Options) (reportedAt time.Time, isValid bool) {
-	clock, isValid := parseWithLayouts(clockLayouts, strings.ToUpper(strings.ReplaceAll(clockText, " ", "")))
+	clock, isValid := payload.ParseWithLayouts(clockLayouts, strings.ToUpper(strings.ReplaceAll(clockText, " ", "")))
 	if !isValid {
 		return time.Time{}, false
 	}
 	combine := func(date time.Time) time.Time {
-		return time.Date(date.Year(), date.Month(), date.Day(), clock.Hour(), clock.Minute(), clock.Second(), 0, options.TimeZone).UTC()
+		wallTime := time.Date(date.Year(), date.Month(), date.Day(), clock.Hour(), clock.Minute(), clock.Second(), 0, time.UTC)
+		return payload.ResolveLocalTime(wallTime, options.TimeZone, options.ReceivedAt)
 	}
 	latest := options.ReceivedAt.Add(maxReportTimeLead)
 	if dateText == "" {
@@ -168,15 +167,6 @@ func parseReportTime(dateText, clockText string, options Options) (reportedAt ti
 		}
 		return combine(today), true
 	}
-	date, isValid := parseWithLayouts(dateLayouts, dateText)
+	date, isValid := payload.ParseWithLayouts(dateLayouts, dateText)
 	return combine(date), isValid && date.Year() >= 1970 && !combine(date).After(latest)
-}
-
-func parseWithLayouts(layouts []string, text string) (parsed time.Time, isValid bool) {
-	for _, layout := range layouts {
-		if parsed, err := time.Parse(layout, text); err == nil {
-			return parsed, true
-		}
-	}
-	return time.Time{}, false
 }

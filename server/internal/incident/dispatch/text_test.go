@@ -110,8 +110,8 @@ func TestParseTextKeepsUnreadableValueAsNote(t *testing.T) {
 	}
 }
 
-func TestParseTextIgnoresZeroCoordinates(t *testing.T) {
-	assert.Equal(t, parsePageLines(t, ""), parsePageLines(t, "GPS: 0.000,0.000"))
+func TestParseTextClearsPositionForZeroCoordinates(t *testing.T) {
+	assert.Equal(t, dispatch.NewNullable[api.Coordinate](nil), parsePageLines(t, "GPS: 0.000,0.000").Position)
 }
 
 func TestParseTextReadsReportTimeInIntegrationZone(t *testing.T) {
@@ -130,6 +130,17 @@ func TestParseTextDatesTimeBeforeMidnightToPreviousDay(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, options.ReceivedAt.Add(-2*time.Minute).UTC(), *update.ReportedAt)
+}
+
+func TestParseTextReadsTimeInRepeatedHourAsCurrentOccurrence(t *testing.T) {
+	zone, err := time.LoadLocation("America/Los_Angeles")
+	require.NoError(t, err)
+	secondOccurrence := time.Date(2027, 11, 7, 9, 10, 0, 0, time.UTC)
+
+	update, err := dispatch.ParseText("CALL: Fire\nTIME: 01:10", dispatch.Options{TimeZone: zone, ReceivedAt: secondOccurrence})
+
+	require.NoError(t, err)
+	assert.Equal(t, secondOccurrence, *update.ReportedAt)
 }
 
 func TestParseTextRefusesTextWithoutCallOrID(t *testing.T) {

@@ -20,6 +20,7 @@ const (
 	maxNoteLength    = 50000
 	maxNoteCount     = 1000
 	maxUnitCount     = 200
+	maxAliasCount    = 1000
 )
 
 // Options are the integration's settings and the receipt time.
@@ -98,6 +99,9 @@ func (update Update) checkLimits() error {
 	if len(update.Units) > maxUnitCount {
 		return problem.Invalid("units", "must have at most %d items; got %d", maxUnitCount, len(update.Units))
 	}
+	if len(update.Aliases) > maxAliasCount {
+		return problem.Invalid("references", "must name fewer than %d messages; got %d", maxAliasCount, len(update.Aliases)-1)
+	}
 	results := []error{
 		problem.ValidateText("externalId", update.ExternalID, payload.MaxIdentifierLength),
 		problem.ValidateText("title", update.Title, maxTitleLength),
@@ -116,6 +120,15 @@ func (update Update) checkLimits() error {
 	return cmp.Or(results...)
 }
 
+// setPosition clears the position for (0, 0), which dispatch systems send for an address that they
+// could not locate.
+func (update *Update) setPosition(lat, lon float64) {
+	update.Position = NewNullable[api.Coordinate](nil)
+	if lat != 0 || lon != 0 {
+		update.Position.Value = &api.Coordinate{Lat: lat, Lon: lon}
+	}
+}
+
 // addNote appends a note unless text is blank.
 func (update *Update) addNote(text string, createdAt *time.Time) {
 	if text = strings.TrimSpace(text); text != "" {
@@ -127,6 +140,11 @@ func (update *Update) addNote(text string, createdAt *time.Time) {
 func (update *Update) addUnit(unit Unit) {
 	unit.Name = norm.NFC.String(strings.Join(strings.Fields(unit.Name), " "))
 	update.Units = append(update.Units, unit)
+}
+
+// parseTime reads the time of a past event.
+func (options Options) parseTime(field, value string) (time.Time, error) {
+	return payload.ParseTime(field, value, options.TimeZone, options.ReceivedAt)
 }
 
 // findPriority reads code from the priority table, else as the name of a priority.
