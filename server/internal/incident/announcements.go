@@ -3,8 +3,18 @@ package incident
 import (
 	"cmp"
 	"strings"
+	"unicode/utf8"
 
 	"readback/api"
+	"readback/internal/messaging"
+)
+
+// Lengths in characters, which keep a message and its labels within messaging.MaxBodyLength.
+const (
+	maxCallLength        = 300
+	maxAddressLength     = 1000
+	maxNotesLength       = messaging.MaxBodyLength - 100
+	minNoteExcerptLength = 100
 )
 
 var priorityLabels = map[api.IncidentPriority]string{
@@ -21,8 +31,9 @@ func (r record) formatDispatch(unitName string) string {
 	if !strings.Contains(strings.ToLower(r.Title), strings.ToLower(r.Type)) {
 		text = r.Type + ": " + r.Title
 	}
+	text = truncateText(text, maxCallLength)
 	if r.Address != "" {
-		text += "\n" + r.Address
+		text += "\n" + truncateText(r.Address, maxAddressLength)
 	}
 	text += "\n" + unitName + " dispatched"
 	if label, hasLabel := priorityLabels[r.Priority]; hasLabel {
@@ -45,12 +56,41 @@ func (c *change) formatAnnouncements() []string {
 		texts = append(texts, "Priority changed to "+cmp.Or(priorityLabels[current.Priority], "unknown")+".")
 	}
 	if len(c.addedNotes) > 0 {
-		texts = append(texts, "Note: "+strings.Join(c.addedNotes, "\nNote: "))
+		texts = append(texts, formatNotes(c.addedNotes))
+	}
+	if len(c.clearedUnits) > 0 && current.isActive() {
+		texts = append(texts, strings.Join(c.clearedUnits, ", ")+" cleared by dispatch.")
 	}
 	if !current.isActive() && current.Status != previous.Status {
 		texts = append(texts, c.formatEnding())
 	}
 	return texts
+}
+
+// formatNotes returns one message. Notes that do not fit share it equally, so that a long note does
+// not displace those after it.
+func formatNotes(notes []string) string {
+	lines := make([]string, len(notes))
+	for index, note := range notes {
+		lines[index] = "Note: " + note
+	}
+	if text := strings.Join(lines, "\n"); utf8.RuneCountInString(text) <= maxNotesLength {
+		return text
+	}
+	excerptLength := max(maxNotesLength/len(lines)-1, minNoteExcerptLength)
+	for index, line := range lines {
+		lines[index] = truncateText(line, excerptLength)
+	}
+	return truncateText(strings.Join(lines, "\n"), maxNotesLength) + "\nOpen the incident to read the notes in full."
+}
+
+// truncateText returns at most maxLength characters, ending in an ellipsis if text is longer.
+func truncateText(text string, maxLength int) string {
+	characters := []rune(text)
+	if len(characters) <= maxLength {
+		return text
+	}
+	return string(characters[:maxLength-1]) + "…"
 }
 
 func (c *change) formatEnding() string {

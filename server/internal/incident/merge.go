@@ -33,7 +33,9 @@ type change struct {
 	current  record
 	// dispatchedUnits are the names of the units to alert.
 	dispatchedUnits []string
-	addedNotes      []string
+	// clearedUnits are the names of the units that dispatch has released.
+	clearedUnits []string
+	addedNotes   []string
 	// isTimeout is set when the server, not dispatch, ends the incident.
 	isTimeout bool
 }
@@ -59,6 +61,11 @@ func (r record) isActive() bool {
 
 func (r record) isSaved() bool {
 	return r.Version > 0
+}
+
+// hasTimedOut reports whether the server closed the incident after dispatch's last message.
+func (r record) hasTimedOut() bool {
+	return r.Status == api.IncidentStatusClosed && r.ClosedAt.After(r.UpdatedAt)
 }
 
 // clone returns a copy that shares no list with r.
@@ -98,6 +105,10 @@ func isOutdated(stored record, update dispatch.Update) bool {
 func mergeUpdate(stored record, update dispatch.Update, now time.Time) change {
 	result := change{previous: stored, current: stored.clone()}
 	current := &result.current
+	if stored.hasTimedOut() {
+		// Dispatch has not closed the call, so a message without a status is about an active one.
+		update.Status = cmp.Or(update.Status, api.IncidentStatusActive)
+	}
 	messageTime := getMessageTime(update, now)
 	if messageTime.After(current.UpdatedAt) {
 		current.UpdatedAt = messageTime

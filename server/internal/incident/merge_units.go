@@ -34,16 +34,24 @@ func (c *change) mergeUnits(units []dispatch.Unit, messageTime, now time.Time) {
 		changedAt := getEarlierTime(*cmp.Or(unit.ChangedAt, &messageTime), now)
 		assignedUnit := api.IncidentUnit{Name: unit.Name, Status: cmp.Or(unit.Status, api.UnitStatusDispatched), ChangedAt: changedAt}
 		index := c.current.findUnit(unit.Name)
-		if index < 0 {
+		switch {
+		case index < 0:
 			c.current.Units = append(c.current.Units, assignedUnit)
-		} else if c.isReopening() || c.current.acceptsDispatchStatus(index, unit, changedAt) {
+		case c.isReopening() || c.current.acceptsDispatchStatus(index, unit, changedAt):
 			c.current.setUnitStatus(index, assignedUnit.Status, changedAt, false)
+		case unit.Status == api.UnitStatusCleared && c.current.Units[index].Status == api.UnitStatusCleared:
+			// Dispatch knows that the unit has cleared, so its next "dispatched" is a new assignment.
+			c.current.responderSetUnits[index] = false
 		}
 	}
 	for index, unit := range c.current.Units {
 		isListed := slices.ContainsFunc(units, func(listed dispatch.Unit) bool { return isSameUnit(listed.Name, unit.Name) })
 		if c.needsAlert(index, isListed) {
 			c.dispatchedUnits = append(c.dispatchedUnits, unit.Name)
+		}
+		wasAssigned := index < len(c.previous.Units) && c.previous.Units[index].Status != api.UnitStatusCleared
+		if wasAssigned && unit.Status == api.UnitStatusCleared {
+			c.clearedUnits = append(c.clearedUnits, unit.Name)
 		}
 	}
 }
@@ -70,12 +78,16 @@ func (r record) acceptsDispatchStatus(index int, unit dispatch.Unit, changedAt t
 		return false
 	}
 	isForward := slices.Index(unitStatusOrder, unit.Status) > slices.Index(unitStatusOrder, stored.Status)
-	if r.responderSetUnits[index] && !isForward {
+	switch {
+	case isForward:
+		return !r.responderSetUnits[index] || !changedAt.Before(stored.ChangedAt)
+	case r.responderSetUnits[index]:
 		// Dispatch repeats the last status that it knows with every update, so the message's own
 		// time does not show that the status is newer than the responder's.
 		return unit.ChangedAt != nil && changedAt.After(stored.ChangedAt)
+	default:
+		return unit.ChangedAt == nil || !changedAt.Before(stored.ChangedAt)
 	}
-	return !r.responderSetUnits[index] || !changedAt.Before(stored.ChangedAt)
 }
 
 // acceptsResponderStatus reports whether a tap at tappedAt changes the status of the unit at index.

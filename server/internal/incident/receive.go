@@ -22,7 +22,7 @@ import (
 )
 
 // anonymousDuplicateWindow is how long a repeat of text without an ID is taken for a redelivery.
-// After it, the same text is a new call to the same place.
+// After it, the same text is a new call to the same address.
 const anonymousDuplicateWindow = 5 * time.Minute
 
 // Receive applies a dispatch system's message in one transaction, and returns a receipt for each
@@ -148,8 +148,11 @@ func (s *Service) applyUpdate(ctx context.Context, tx *eventlog.Tx, sender integ
 		return nil
 	}
 	result := mergeUpdate(stored, update, tx.Now)
-	if stored.isSaved() && reflect.DeepEqual(result.current.Incident, stored.Incident) {
+	if stored.isSaved() && reflect.DeepEqual(result.current, stored) {
 		return nil
+	}
+	if err := result.current.checkLimits(); err != nil {
+		return err
 	}
 	return s.publishChange(ctx, tx, sender, result)
 }

@@ -126,12 +126,13 @@ func (s *Service) saveChange(ctx context.Context, tx *eventlog.Tx, change *chang
 
 func saveChangedUnits(ctx context.Context, tx *eventlog.Tx, change change) error {
 	for index, unit := range change.current.Units {
-		if index < len(change.previous.Units) && unit == change.previous.Units[index] {
+		isSetByResponder := change.current.responderSetUnits[index]
+		if index < len(change.previous.Units) && unit == change.previous.Units[index] && isSetByResponder == change.previous.responderSetUnits[index] {
 			continue
 		}
 		err := tx.UpsertIncidentUnit(ctx, store.UpsertIncidentUnitParams{
 			IncidentID: change.current.ID, UnitIndex: int32(index), Name: unit.Name, Status: string(unit.Status),
-			ChangedAt: unit.ChangedAt, IsSetByResponder: change.current.responderSetUnits[index],
+			ChangedAt: unit.ChangedAt, IsSetByResponder: isSetByResponder,
 		})
 		if err != nil {
 			return fmt.Errorf("store incident unit: %w", err)
