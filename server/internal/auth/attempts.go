@@ -22,7 +22,6 @@ type attemptLimit struct {
 	window time.Duration
 }
 
-// The longer window comes first, so that Retry-After covers every limit that is reached.
 var attemptLimits = map[string][]attemptLimit{
 	attemptCodeRequest: {{count: 10, window: 10 * time.Minute}},
 	attemptWrongCode:   {{count: 20, window: longestAttemptWindow}, {count: 5, window: 10 * time.Minute}},
@@ -37,15 +36,18 @@ func checkAttemptLimits(ctx context.Context, tx *database.Tx, account account, k
 	if err != nil {
 		return fmt.Errorf("list sign-in attempts: %w", err)
 	}
+	var refusal error
+	var longestDelay time.Duration
 	for _, limit := range attemptLimits[kind] {
 		if len(newestFirst) < limit.count {
 			continue
 		}
-		if retryAfter := newestFirst[limit.count-1].Add(limit.window).Sub(now); retryAfter > 0 {
-			return problem.RateLimited(retryAfter, "the account has reached %d attempts of kind %s in %s", limit.count, kind, limit.window)
+		if delay := newestFirst[limit.count-1].Add(limit.window).Sub(now); delay > longestDelay {
+			longestDelay = delay
+			refusal = problem.RateLimited(delay, "the account has reached %d attempts of kind %s in %s", limit.count, kind, limit.window)
 		}
 	}
-	return nil
+	return refusal
 }
 
 func recordAttempt(ctx context.Context, tx *database.Tx, account account, kind string, now time.Time) error {

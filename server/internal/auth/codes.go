@@ -4,7 +4,6 @@ import (
 	"context"
 	"crypto/hmac"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"math/big"
 	"slices"
@@ -119,13 +118,14 @@ func (s *Service) VerifyCode(ctx context.Context, request api.VerifyRequest) (Gr
 			// The attempt must be committed, so the refusal is returned after the transaction.
 			return recordAttempt(ctx, tx, account, attemptWrongCode, now)
 		}
+		// No code is left when a concurrent revocation or deactivation has deleted them.
+		if consumedCount, err := tx.DeleteUserSignInCodes(ctx, user.ID); err != nil || consumedCount == 0 {
+			return err
+		}
 		if grant, err = s.StartSession(ctx, tx.Queries, user.AgencyID, user.ID); err != nil {
 			return err
 		}
-		return errors.Join(
-			tx.DeleteUserSignInCodes(ctx, user.ID),
-			tx.DeleteSignInAttempts(ctx, store.DeleteSignInAttemptsParams{AccountHmac: account.hmac, Kind: attemptCodeRequest}),
-		)
+		return tx.DeleteSignInAttempts(ctx, store.DeleteSignInAttemptsParams{AccountHmac: account.hmac, Kind: attemptCodeRequest})
 	})
 	if err != nil {
 		return Grant{}, err

@@ -168,6 +168,19 @@ func TestTwentyWrongAttemptsBlockAccountForRestOfDay(t *testing.T) {
 	require.Equal(t, "72000", response.Header.Get("Retry-After"))
 }
 
+func TestRetryAfterCoversBothWrongAttemptLimits(t *testing.T) {
+	test := newSignInTest(t)
+	for _, interval := range []time.Duration{time.Hour, time.Hour, 22*time.Hour - time.Minute} {
+		test.enterWrongCodes(test.user.Email, 5)
+		test.Clock.Advance(interval)
+	}
+	test.enterWrongCodes(test.user.Email, 5)
+
+	response := test.verifyCode(test.user.Email, wrongCode)
+
+	require.Equal(t, "600", response.Header.Get("Retry-After"))
+}
+
 func TestConcurrentWrongAttemptsDoNotExceedLimit(t *testing.T) {
 	test := newSignInTest(t)
 

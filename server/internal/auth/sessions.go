@@ -56,12 +56,13 @@ func (s *Service) SignOut(ctx context.Context, caller core.Caller) error {
 // EndUserSessions ends every session and pending code of a user, and returns how many sessions were
 // active. The user's phones keep their data.
 func (s *Service) EndUserSessions(ctx context.Context, tx *eventlog.Tx, userID uuid.UUID) (int, error) {
+	// This comes first because it waits for a sign-in that has consumed the codes, whose session must end too.
+	if _, err := tx.DeleteUserSignInCodes(ctx, userID); err != nil {
+		return 0, fmt.Errorf("delete codes: %w", err)
+	}
 	sessionIDs, err := tx.EndUserSessions(ctx, store.EndUserSessionsParams{UserID: userID, Now: tx.Now})
 	if err != nil {
 		return 0, fmt.Errorf("end sessions: %w", err)
-	}
-	if err := tx.DeleteUserSignInCodes(ctx, userID); err != nil {
-		return 0, fmt.Errorf("delete codes: %w", err)
 	}
 	for _, sessionID := range sessionIDs {
 		tx.Emit(eventlog.SessionEnded, sessionID, eventlog.Audience{})

@@ -4,6 +4,7 @@ import (
 	"context"
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -13,6 +14,7 @@ import (
 
 	"readback/api"
 	"readback/internal/apitest"
+	"readback/internal/database"
 	"readback/internal/eventlog"
 )
 
@@ -88,6 +90,49 @@ func TestRevocationInvalidatesMailedCode(t *testing.T) {
 	test.endSessions(t, test.Auth.RevokeUserSessions)
 
 	test.requireInvalidCode(test.user.Email, code)
+}
+
+func (s signInTest) waitForBlockedQueries(t *testing.T, expectedCount int) {
+	apitest.WaitUntil(t, "the queries wait for a lock", func() bool {
+		return s.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") == expectedCount
+	})
+}
+
+func TestSignInDuringUncommittedRevocationIsRefused(t *testing.T) {
+	test := newSignInTest(t)
+	code := test.receiveCode()
+	responses := make(chan apitest.Response, 1)
+
+	test.agency.Append(func(tx *eventlog.Tx) error {
+		_, err := test.Auth.RevokeUserSessions(t.Context(), tx, test.user.ID)
+		go func() { responses <- test.verifyCode(test.user.Email, code) }()
+		test.waitForBlockedQueries(t, 1)
+		return err
+	})
+
+	(<-responses).RequireProblem(http.StatusUnauthorized, api.ProblemCodeInvalidCode)
+}
+
+func TestEndingSessionsIncludesUncommittedSignIn(t *testing.T) {
+	test := newSignInTest(t)
+	code := test.receiveCode()
+	// Its connections are not taken from the pool that the test uses.
+	otherInstance := signInTest{Server: test.StartInstance(), agency: test.agency}
+	var signIn apitest.Response
+	var group sync.WaitGroup
+
+	require.NoError(t, database.Write(t.Context(), test.Pool, func(tx *database.Tx) error {
+		// A sign-in deletes these rows in its last statement.
+		_, err := tx.Connection.Exec(t.Context(), "SELECT FROM sign_in_attempts FOR UPDATE")
+		group.Go(func() { signIn = otherInstance.verifyCode(test.user.Email, code) })
+		test.waitForBlockedQueries(t, 1)
+		group.Go(func() { test.endSessions(t, test.Auth.EndUserSessions) })
+		test.waitForBlockedQueries(t, 2)
+		return err
+	}))
+	group.Wait()
+
+	requireRefused(test.NewClient(apitest.Decode[api.Session](signIn).Token), api.ProblemCodeUnauthorized)
 }
 
 func TestTokenWithoutServersSignatureIsRefused(t *testing.T) {

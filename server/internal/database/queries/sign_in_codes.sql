@@ -9,7 +9,7 @@ INSERT INTO sign_in_codes (user_id, code_hmac, expires_at) VALUES ($1, $2, $3);
 -- name: ListNewestSignInCodes :many
 SELECT code_hmac FROM sign_in_codes WHERE user_id = @user_id AND expires_at > @now ORDER BY id DESC LIMIT @code_count;
 
--- name: DeleteUserSignInCodes :exec
+-- name: DeleteUserSignInCodes :execrows
 DELETE FROM sign_in_codes WHERE user_id = $1;
 
 -- name: DeleteExpiredSignInCodes :exec
