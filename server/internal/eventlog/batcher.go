@@ -2,6 +2,8 @@ package eventlog
 
 import (
 	"context"
+	"fmt"
+	"runtime/debug"
 	"slices"
 	"sync"
 	"time"
@@ -44,7 +46,8 @@ func NewBatcher[Request, Result any](log *Log, change BatchChange[Request, Resul
 	return &Batcher[Request, Result]{log: log, change: change, queues: map[uuid.UUID][]submission[Request, Result]{}}
 }
 
-// Submit returns the request's result after its batch has committed.
+// Submit returns the request's result after its batch has committed. When ctx ends first, the request
+// is still applied in its turn.
 func (b *Batcher[Request, Result]) Submit(ctx context.Context, agencyID uuid.UUID, request Request) (Result, error) {
 	submitted := submission[Request, Result]{request: request, outcome: make(chan Outcome[Result], 1)}
 	b.mutex.Lock()
@@ -93,6 +96,12 @@ func (b *Batcher[Request, Result]) commitBatch(ctx context.Context, agencyID uui
 	}
 	var outcomes []Outcome[Result]
 	err := b.log.Append(ctx, agencyID, func(tx *Tx) (err error) {
+		// No request's recovery covers this goroutine, so a panic would end the process.
+		defer func() {
+			if recovered := recover(); recovered != nil {
+				err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+			}
+		}()
 		outcomes, err = b.change(ctx, tx, requests)
 		return err
 	})

@@ -10,13 +10,18 @@ import (
 	"readback/internal/eventlog"
 )
 
-const maxEventsPerRead = 500
+const (
+	maxEventsPerRead = 500
+	// maxFailedReads is how often in a row the same events may fail to load before the feed skips them.
+	maxFailedReads = 3
+)
 
 // eventFollower is the only writer of its feed's cursor once the feed has started.
 type eventFollower struct {
 	*feed
 	// license is the last term that was read, so that expiry closes the sockets even while PostgreSQL is down.
-	license core.LicenseTerm
+	license         core.LicenseTerm
+	failedReadCount int
 }
 
 func (f *eventFollower) run() {
@@ -59,8 +64,15 @@ func (f *eventFollower) readNewEvents(ctx context.Context) error {
 	through := eventlog.Cursor{Epoch: head.Epoch, Sequence: min(head.Sequence, f.cursor.Sequence+maxEventsPerRead)}
 	broadcasts, err := f.hub.Events.ReadBroadcasts(ctx, f.agencyID, f.cursor, through.Sequence)
 	if err != nil {
+		// A stalled feed would withhold every later event and session end while its heartbeats continue.
+		// The closed phones authenticate again and catch up over REST.
+		if f.failedReadCount++; f.failedReadCount == maxFailedReads {
+			f.failedReadCount = 0
+			f.setCursor(head)
+		}
 		return err
 	}
+	f.failedReadCount = 0
 	f.queueBroadcasts(broadcasts, through)
 	if through != head {
 		notify(f.wake)
