@@ -98,6 +98,17 @@ func TestReceiptEventGoesOnlyToMemberAndSenders(t *testing.T) {
 	require.Empty(t, otherMember.ListEvents(cursor))
 }
 
+func TestReceiptEventSkipsSenderWhoHasLeft(t *testing.T) {
+	crew := apitest.NewCrew(t)
+	crew.Sender.SendMessage(crew.ConversationID, "Update")
+	crew.Team.SetMembers(crew.Receiver)
+	cursor := crew.Sender.GetSnapshot().Cursor
+
+	reportReceipt(crew.Receiver, crew.ConversationID, 1, 1)
+
+	require.Empty(t, crew.Sender.ListEvents(cursor))
+}
+
 func TestReceiptOfNonMemberIsIgnored(t *testing.T) {
 	crew := apitest.NewCrew(t)
 	crew.Sender.SendMessage(crew.ConversationID, "Update")
