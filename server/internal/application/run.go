@@ -47,6 +47,7 @@ func (a *Application) Run(ctx context.Context, options RunOptions) error {
 		return errors.New("REDIS_URL must have the form redis://host:port/database")
 	}
 	redisOptions.ContextTimeoutEnabled = true
+	redis.SetLogger(redisLogger{a.Logger})
 	redisClient := redis.NewClient(redisOptions)
 	defer redisClient.Close()
 

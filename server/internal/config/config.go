@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/mail"
 	"net/netip"
 	"slices"
 
@@ -84,6 +85,9 @@ func (c Config) ValidateForServing() error {
 	}
 	if len(c.JWTSecret) < minJWTSecretBytes {
 		failures = append(failures, fmt.Errorf("JWT_SECRET must have at least %d bytes; got %d", minJWTSecretBytes, len(c.JWTSecret)))
+	}
+	if _, err := mail.ParseAddress(c.SMTP.From); err != nil && c.SMTP.From != "" {
+		failures = append(failures, fmt.Errorf("SMTP_FROM must be an e-mail address; got %q", c.SMTP.From))
 	}
 	if !slices.Contains([]string{"starttls", "tls", "none"}, c.SMTP.TLSMode) {
 		failures = append(failures, fmt.Errorf("SMTP_TLS_MODE must be one of starttls, tls, none; got %q", c.SMTP.TLSMode))

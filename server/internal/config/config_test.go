@@ -32,7 +32,7 @@ func TestEveryCommandNeedsDatabaseURL(t *testing.T) {
 func TestServingNamesInvalidVariable(t *testing.T) {
 	for name, value := range (variables{
 		"JWT_SECRET": strings.Repeat("s", 31), "ENCRYPTION_KEYS": "", "REDIS_URL": "", "SMTP_TLS_MODE": "ssl",
-		"LISTEN_ADDRESS": "8080", "TLS_CERT_FILE": "certificate.pem",
+		"LISTEN_ADDRESS": "8080", "TLS_CERT_FILE": "certificate.pem", "SMTP_FROM": "Readback",
 	}) {
 		require.ErrorContains(t, validateWith(t, variables{name: value}), name)
 	}
