@@ -12,9 +12,9 @@ import type {
   ResponseBody,
 } from './operationTypes';
 import type { paths, Problem } from './schema';
-import { runWithStallTimeout } from '../media/stallTimeout';
 import { SessionEndedError } from '../session/SessionEndedError';
 import { type Listener, Listeners } from '../support/Listeners';
+import { runWithStallTimeout } from '../support/stallTimeout';
 import type { TaskRunner } from '../support/TaskRunner';
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
 import type { ServerClock } from '../time/ServerClock';

@@ -8,9 +8,9 @@ import type { MediaItem } from '../api/schema';
 import type { CoreContext } from '../context';
 import { CHUNK_SIZE_BYTES, type ChunkStore } from './ChunkStore';
 import { markItemUsed, saveItems, selectItem } from './itemStore';
-import { runWithStallTimeout } from './stallTimeout';
 import { toTransferResponse } from './transferResponse';
 import type { TransferOptions } from './types';
+import { runWithStallTimeout } from '../support/stallTimeout';
 
 /** A video player chooses its parser by the file's extension. */
 const EXTENSIONS: Record<string, string> = {

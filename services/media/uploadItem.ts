@@ -5,9 +5,9 @@ import { hasErrorCode } from '../api/ApiError';
 import type { MediaItem, MediaMetadata } from '../api/schema';
 import type { CoreContext } from '../context';
 import type { ChunkStore } from './ChunkStore';
-import { runWithStallTimeout } from './stallTimeout';
 import { toTransferResponse } from './transferResponse';
 import type { TransferOptions } from './types';
+import { runWithStallTimeout } from '../support/stallTimeout';
 
 /**
  * Progress counts bytes handed to the system, whose send buffer can take much longer than the usual
