@@ -28,6 +28,10 @@ func (s *Service) CreateFixBatch(ctx context.Context, caller core.Caller, fixes 
 			appendFix(&batch, fix)
 		}
 	}
+	if err := s.fixUploads.Acquire(ctx, 1); err != nil {
+		return api.FixBatchResult{}, err
+	}
+	defer s.fixUploads.Release(1)
 	if err := s.Queries.InsertFixBatch(ctx, batch); err != nil {
 		return api.FixBatchResult{}, fmt.Errorf("insert fixes: %w", err)
 	}
