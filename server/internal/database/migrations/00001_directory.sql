@@ -26,6 +26,8 @@ CREATE TABLE users (
     created_at timestamptz NOT NULL,
     UNIQUE (agency_id, email)
 );
+-- Every position poll, incident change and heart rate alert lists these users.
+CREATE INDEX users_command_index ON users (agency_id) WHERE role IN ('commander', 'admin') AND is_active;
 
 CREATE TABLE teams (
     id uuid PRIMARY KEY,
