@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,6 +20,8 @@ export function NativeCamera({
   onError,
 }: CameraProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
+  // Otherwise the screen's automatic lock can end a recording.
+  useKeepAwake();
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { createRef } from 'react';
 import { Image, PixelRatio } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -26,6 +27,7 @@ jest.mock('expo-camera', () => ({
   },
 }));
 jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-video', () => ({ useVideoPlayer: () => mockPlayer, VideoView: () => null }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('./temporaryFiles', () => ({
@@ -39,6 +41,12 @@ describe('Camera', () => {
     render(<Camera ref={ref} mode={mode} facing="back" isFlashOn isMuted={false} />);
     return { handle: ref.current, view: screen.UNSAFE_getByType(CameraView) };
   }
+
+  it('keeps the screen on', () => {
+    renderCamera('video');
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
 
   it('uses the flash for a photo and the torch for a video', () => {
     expect(renderCamera('photo').view.props).toMatchObject({
