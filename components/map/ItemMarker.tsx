@@ -5,13 +5,19 @@ import { AppText, Icon } from '@/components/ui';
 import { applyOpacity, colors, mapColors, radii, spacing, tones } from '@/constants/theme';
 import { useViews } from '@/contexts/AppContext';
 import type { MapCoordinate } from '@/platform/map';
+import {
+  LABEL_GAP,
+  LABEL_HEIGHT,
+  type LabelPlacement,
+  MAX_LABEL_WIDTH,
+  SYMBOL_SIZE,
+} from '@/services/map/labelPlacement';
 import type { MarkerAppearance } from '@/services/map/markerAppearance';
 
-import { MarkerSymbol, SYMBOL_SIZE } from './MarkerSymbol';
+import { MarkerSymbol } from './MarkerSymbol';
 
 const HALO_SIZE = SYMBOL_SIZE + 12;
-const LABEL_HEIGHT = 20;
-const LABEL_OVERLAP = 4;
+const LABEL_OVERLAP = (HALO_SIZE - SYMBOL_SIZE) / 2 - LABEL_GAP;
 const Z_INDEXES = {
   photo: 2,
   video: 2,
@@ -26,6 +32,7 @@ const Z_INDEXES = {
 interface ItemMarkerProps extends MapCoordinate, MarkerAppearance {
   itemKey: string;
   isSelected?: boolean;
+  labelPlacement?: LabelPlacement;
   /** Keep its identity stable, or every marker renders again. */
   onPress?: (itemKey: string) => void;
 }
@@ -35,24 +42,28 @@ export const ItemMarker = memo(function ItemMarker({
   lat,
   lon,
   isSelected = false,
+  labelPlacement = 'below',
   onPress,
   accessibilityLabel,
   ...appearance
 }: ItemMarkerProps): ReactElement {
   const { MapMarker } = useViews();
   const { symbol, label, labelDetail, hiddenCount, isStale } = appearance;
+  const hasLabel = !!label && labelPlacement !== 'hidden';
+  const isLabelAbove = labelPlacement === 'above';
+  const height = HALO_SIZE + (hasLabel ? LABEL_HEIGHT - LABEL_OVERLAP : 0);
   return (
     <MapMarker
       lat={lat}
       lon={lon}
       accessibilityLabel={accessibilityLabel}
-      appearanceKey={JSON.stringify([appearance, isSelected])}
-      height={HALO_SIZE + (label ? LABEL_HEIGHT - LABEL_OVERLAP : 0)}
-      anchorY={HALO_SIZE / 2}
+      appearanceKey={JSON.stringify([appearance, isSelected, labelPlacement])}
+      height={height}
+      anchorY={isLabelAbove ? height - HALO_SIZE / 2 : HALO_SIZE / 2}
       zIndex={Z_INDEXES[isSelected ? 'selected' : symbol]}
       onPress={onPress && (() => onPress(itemKey))}
     >
-      <View style={styles.marker}>
+      <View style={[styles.marker, isLabelAbove && styles.reversedMarker]}>
         <View
           style={[
             styles.halo,
@@ -70,8 +81,8 @@ export const ItemMarker = memo(function ItemMarker({
             </View>
           )}
         </View>
-        {!!label && (
-          <View style={styles.label}>
+        {hasLabel && (
+          <View style={[styles.label, isLabelAbove ? styles.labelAbove : styles.labelBelow]}>
             {isStale && <Icon name="time" size={13} color={tones.attention.text} />}
             <AppText
               variant="captionStrong"
@@ -101,6 +112,7 @@ export const ItemMarker = memo(function ItemMarker({
 
 const styles = StyleSheet.create({
   marker: { alignItems: 'center' },
+  reversedMarker: { flexDirection: 'column-reverse' },
   halo: {
     width: HALO_SIZE,
     height: HALO_SIZE,
@@ -122,9 +134,8 @@ const styles = StyleSheet.create({
     backgroundColor: mapColors.cluster,
   },
   label: {
-    maxWidth: 200,
+    maxWidth: MAX_LABEL_WIDTH,
     height: LABEL_HEIGHT,
-    marginTop: -LABEL_OVERLAP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
@@ -132,6 +143,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
     backgroundColor: mapColors.labelBackground,
   },
+  labelAbove: { marginBottom: -LABEL_OVERLAP },
+  labelBelow: { marginTop: -LABEL_OVERLAP },
   labelText: { flexShrink: 1 },
   labelDetail: { flexShrink: 0 },
 });

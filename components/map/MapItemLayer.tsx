@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { tones } from '@/constants/theme';
+import type { MapRegion } from '@/platform/map';
 import type { Cluster } from '@/services/map/clustering';
+import { placeLabels } from '@/services/map/labelPlacement';
 import type { MapItem } from '@/services/map/mapItems';
 import { describeCluster } from '@/services/map/markerAppearance';
 import { isApproximate } from '@/services/positions/freshness';
@@ -13,6 +15,8 @@ interface MapItemLayerProps {
   /** Their areas are drawn even when the item is clustered or out of view. */
   items: readonly MapItem[];
   clusters: readonly Cluster<MapItem>[];
+  region: MapRegion;
+  mapWidth: number;
   selectedKey: string | null;
   nowMs: number;
   onMarkerPress: (itemKey: string) => void;
@@ -46,22 +50,29 @@ function renderArea(item: MapItem, isSelected: boolean): ReactElement | null {
 export function MapItemLayer({
   items,
   clusters,
+  region,
+  mapWidth,
   selectedKey,
   nowMs,
   onMarkerPress,
 }: MapItemLayerProps): ReactElement {
+  const markers = clusters.map(({ anchor, items: clusteredItems }) => ({
+    itemKey: anchor.key,
+    lat: anchor.lat,
+    lon: anchor.lon,
+    isSelected: anchor.key === selectedKey,
+    ...describeCluster(anchor, clusteredItems, nowMs),
+  }));
+  const labelPlacements = placeLabels(markers, region, mapWidth);
   return (
     <>
       {items.map((item) => renderArea(item, item.key === selectedKey))}
-      {clusters.map(({ anchor, items: clusteredItems }) => (
+      {markers.map((marker, index) => (
         <ItemMarker
-          key={anchor.key}
-          itemKey={anchor.key}
-          lat={anchor.lat}
-          lon={anchor.lon}
-          isSelected={anchor.key === selectedKey}
+          key={marker.itemKey}
+          {...marker}
+          labelPlacement={labelPlacements[index]}
           onPress={onMarkerPress}
-          {...describeCluster(anchor, clusteredItems, nowMs)}
         />
       ))}
     </>

@@ -110,6 +110,8 @@ export function MapScreen(): ReactElement {
         <MapItemLayer
           items={shownItems}
           clusters={clusters}
+          region={region}
+          mapWidth={frame.width}
           selectedKey={selectedKey}
           nowMs={nowMs}
           onMarkerPress={handleMarkerPress}

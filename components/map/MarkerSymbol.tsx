@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { PRIORITY_STYLES } from '@/components/incidents/incidentLabels';
 import { AppText, Icon, type IconName } from '@/components/ui';
 import { colors, mapColors, radii, tones } from '@/constants/theme';
+import { SYMBOL_SIZE } from '@/services/map/labelPlacement';
 import type { MarkerAppearance } from '@/services/map/markerAppearance';
-
-export const SYMBOL_SIZE = 40;
 
 type SymbolProps = Pick<MarkerAppearance, 'symbol' | 'text' | 'priority' | 'isStale'>;
 

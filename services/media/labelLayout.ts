@@ -1,6 +1,7 @@
 import type { AnnotationPoint } from '@/services/api/schema';
 
 import type { Size } from './annotationShapes';
+import { estimateTextWidthEm } from '../support/textWidth';
 
 const FONT_SIZE_RATIO = 0.046;
 const LINE_HEIGHT_EM = 1.3;
@@ -16,28 +17,15 @@ export interface LabelLayout {
   lines: (AnnotationPoint & { text: string })[];
 }
 
-/** Approximate advances in Poppins Bold. SVG offers no way to measure text before drawing it. */
-function getCharacterWidthEm(character: string): number {
-  if (/[ il.,:;'!|Ijf]/.test(character)) return 0.3;
-  if (/[rt1()-]/.test(character)) return 0.42;
-  if (/[mwMW@%]/.test(character)) return 1.05;
-  if (/\p{Lu}/u.test(character)) return 0.73;
-  return character < '\u2000' ? 0.64 : 1.25;
-}
-
-function getTextWidthEm(text: string): number {
-  return [...text].reduce((sum, character) => sum + getCharacterWidthEm(character), 0);
-}
-
 function wrapText(text: string): string[] {
   // A word that is wider than a line breaks between its characters.
   const segments = text
     .split(/(?= )/)
-    .flatMap((word) => (getTextWidthEm(word) > MAX_LINE_WIDTH_EM ? [...word] : [word]));
+    .flatMap((word) => (estimateTextWidthEm(word) > MAX_LINE_WIDTH_EM ? [...word] : [word]));
   const lines: string[] = [];
   let line = '';
   for (const segment of segments) {
-    if (getTextWidthEm(line + segment) > MAX_LINE_WIDTH_EM) {
+    if (estimateTextWidthEm(line + segment) > MAX_LINE_WIDTH_EM) {
       lines.push(line);
       line = segment.trimStart();
     } else {
@@ -55,7 +43,8 @@ function centerWithin(center: number, length: number, containerLength: number): 
 export function layOutLabel(text: string, center: AnnotationPoint, size: Size): LabelLayout {
   const fontSize = Math.min(size.width, size.height) * FONT_SIZE_RATIO;
   const lines = wrapText(text);
-  const width = (Math.max(...lines.map(getTextWidthEm)) + 2 * HORIZONTAL_PADDING_EM) * fontSize;
+  const width =
+    (Math.max(...lines.map(estimateTextWidthEm)) + 2 * HORIZONTAL_PADDING_EM) * fontSize;
   const height = (lines.length * LINE_HEIGHT_EM + 2 * VERTICAL_PADDING_EM) * fontSize;
   const x = centerWithin(center.x * size.width, width, size.width);
   const y = centerWithin(center.y * size.height, height, size.height);
