@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 
 import { usePlatform, useServices } from '@/contexts/AppContext';
 import type { CameraHandle } from '@/platform/media';
@@ -37,6 +37,14 @@ export function useCapture(getOrigin: () => CaptureOrigin, onDraft: () => void):
   const platform = usePlatform();
   const cameraRef = useRef<CameraHandle>(null);
   const [recordingStartedAtMs, setRecordingStartedAtMs] = useState<number | null>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function recordVideo(camera: CameraHandle, origin: CaptureOrigin): Promise<MediaDraft> {
     setRecordingStartedAtMs(clock.getTimeMs());
@@ -63,6 +71,10 @@ export function useCapture(getOrigin: () => CaptureOrigin, onDraft: () => void):
 
   const capture = useMutation({
     mutationFn: createDraft,
+    async onSuccess(draft) {
+      // After Back or a sign-out, no screen will share the draft or delete its plaintext files.
+      if (draft && !isMountedRef.current) await media.drafts.discardDraft(draft.id);
+    },
     onError: () => platform.haptics.playFeedback('error'),
   });
 

@@ -1,13 +1,17 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { pickFromLibrary } from './library';
+import { deletePickerFilesExcept } from './temporaryFiles';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   VideoExportPreset: { H264_1280x720: 'h264-720p' },
 }));
-jest.mock('./temporaryFiles', () => ({ describeFile: (uri) => ({ uri, sizeBytes: 9 }) }));
+jest.mock('./temporaryFiles', () => ({
+  deletePickerFilesExcept: jest.fn(),
+  describeFile: (uri) => ({ uri, sizeBytes: 9 }),
+}));
 
 function pickAsset(fields) {
   launchImageLibraryAsync.mockResolvedValue({
@@ -72,4 +76,18 @@ it('returns null when the user cancels', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await pickFromLibrary()).toBeNull();
+});
+
+it('keeps only the picked file of those that the picker wrote', async () => {
+  await pickAsset({ type: 'video' });
+
+  expect(deletePickerFilesExcept).toHaveBeenLastCalledWith('file:///item');
+});
+
+it('keeps none of the picker’s files when it fails', async () => {
+  launchImageLibraryAsync.mockRejectedValue(new Error('transcoding failed'));
+
+  await expect(pickFromLibrary()).rejects.toThrow('transcoding failed');
+
+  expect(deletePickerFilesExcept).toHaveBeenLastCalledWith(undefined);
 });

@@ -1,4 +1,5 @@
 import {
+  type ImagePickerAsset,
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
   VideoExportPreset,
@@ -6,7 +7,7 @@ import {
 
 import type { LibraryItem } from '@/platform/media';
 
-import { describeFile } from './temporaryFiles';
+import { deletePickerFilesExcept, describeFile } from './temporaryFiles';
 
 type ExifTags = Record<string, unknown>;
 
@@ -33,7 +34,7 @@ function readRecordedAtMs(exif: ExifTags): number | null {
   return Number.isNaN(timeMs) ? null : timeMs;
 }
 
-export async function pickFromLibrary(): Promise<LibraryItem | null> {
+async function pickAsset(): Promise<ImagePickerAsset | undefined> {
   const result = await launchImageLibraryAsync({
     mediaTypes: ['images', 'videos'],
     exif: true,
@@ -42,7 +43,16 @@ export async function pickFromLibrary(): Promise<LibraryItem | null> {
     videoExportPreset: VideoExportPreset.H264_1280x720,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  const asset = result.assets?.[0];
+  return result.assets?.[0];
+}
+
+export async function pickFromLibrary(): Promise<LibraryItem | null> {
+  let asset: ImagePickerAsset | undefined;
+  try {
+    asset = await pickAsset();
+  } finally {
+    deletePickerFilesExcept(asset?.uri);
+  }
   if (!asset) return null;
   const exif = asset.exif ?? {};
   return {

@@ -1,4 +1,4 @@
-import { temporaryFiles } from './temporaryFiles';
+import { deletePickerFilesExcept, temporaryFiles } from './temporaryFiles';
 
 const mockFiles = new Map<string, number[]>();
 
@@ -10,6 +10,12 @@ jest.mock('expo-file-system', () => {
     }
     listUris() {
       return [...mockFiles.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
+    }
+    list() {
+      return this.listUris().map((uri) => new Entry(uri));
+    }
+    get name() {
+      return this.uri.split('/').at(-1);
     }
     get exists() {
       return this.listUris().length > 0;
@@ -72,4 +78,12 @@ it('deletes what the camera, the picker and the manipulator left, and nothing el
   await temporaryFiles.deleteAllFiles();
 
   expect([...mockFiles.keys()]).toEqual(['cache/Fonts/file']);
+});
+
+it('deletes the picker’s copy of a video and keeps the converted one', () => {
+  mockFiles.set('cache/ImagePicker/original.mov', [1]).set('cache/ImagePicker/converted.mp4', [2]);
+
+  deletePickerFilesExcept('cache/ImagePicker/converted.mp4');
+
+  expect([...mockFiles.keys()]).toEqual(['cache/ImagePicker/converted.mp4']);
 });

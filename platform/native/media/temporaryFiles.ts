@@ -4,9 +4,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { TemporaryFile, TemporaryFiles } from '@/platform/media';
 
 const OWN_DIRECTORY_NAME = 'Media';
+const PICKER_DIRECTORY_NAME = 'ImagePicker';
 
 /** The other three are where expo-camera, expo-image-picker and expo-image-manipulator write. */
-const DIRECTORY_NAMES = [OWN_DIRECTORY_NAME, 'Camera', 'ImagePicker', 'ImageManipulator'];
+const DIRECTORY_NAMES = [OWN_DIRECTORY_NAME, 'Camera', PICKER_DIRECTORY_NAME, 'ImageManipulator'];
 
 export function createEmptyFile(extension: string): File {
   const file = new File(Paths.cache, OWN_DIRECTORY_NAME, `${randomUUID()}.${extension}`);
@@ -20,6 +21,15 @@ export function describeFile(uri: string): TemporaryFile {
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+/** iOS keeps its copy of a picked video beside the converted one, also when the conversion fails. */
+export function deletePickerFilesExcept(keptUri: string | undefined): void {
+  const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
+    if (!keptUri?.endsWith(`/${entry.name}`)) entry.delete();
+  }
 }
 
 export const temporaryFiles: TemporaryFiles = {
