@@ -65,8 +65,15 @@ export class ChunkStore {
     return row?.bytes ?? null;
   }
 
+  /** Replaces the part, of which a failed share can have left more chunks than `file` has. */
   async importFile(mediaId: string, part: MediaPart, file: TemporaryFile): Promise<void> {
     const requireSameSession = this.database.createSessionGuard();
+    await this.database.runTransaction((transaction) =>
+      transaction.runStatement('DELETE FROM media_chunks WHERE media_id = ? AND part = ?', [
+        mediaId,
+        part,
+      ]),
+    );
     for (let offset = 0; offset < file.sizeBytes; offset += CHUNK_SIZE_BYTES) {
       const bytes = await this.files.readChunk(file, offset, CHUNK_SIZE_BYTES);
       requireSameSession();

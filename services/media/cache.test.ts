@@ -71,6 +71,19 @@ describe('downloads', () => {
   });
 });
 
+it('keeps no chunk of an earlier import of the same part', async () => {
+  const { files } = phone.platform.media;
+  await chunks.importFile(
+    'id',
+    'file',
+    files.addBlob(new Blob([new Uint8Array(BYTES_PER_MB + 1)])),
+  );
+
+  await chunks.importFile('id', 'file', files.addBlob(new Blob([new Uint8Array(7)])));
+
+  expect(await getFileSizes({ id: 'id' })).toEqual([7]);
+});
+
 describe('trimming', () => {
   it('evicts the least recently used file and keeps its thumbnail', async () => {
     const [first, second, third] = [await cacheItem(), await cacheItem(), await cacheItem()];

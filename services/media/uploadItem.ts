@@ -10,10 +10,10 @@ import type { TransferOptions } from './types';
 import { runWithStallTimeout } from '../support/stallTimeout';
 
 /**
- * Progress counts bytes handed to the system, whose send buffer can take much longer than the usual
- * timeout to empty on a weak link.
+ * Applies from the first byte on. Progress counts bytes handed to the system's send buffer, which on
+ * a weak link accepts them in bursts that can be further apart than `REQUEST_TIMEOUT_MS`.
  */
-const RESPONSE_TIMEOUT_MS = 6 * REQUEST_TIMEOUT_MS;
+const PROGRESS_TIMEOUT_MS = 6 * REQUEST_TIMEOUT_MS;
 
 async function findUploadedItem(
   { api }: CoreContext,
@@ -68,7 +68,7 @@ async function postRequestBody(
             body,
             signal,
             onProgress(sentBytes) {
-              restartTimer(sentBytes < body.sizeBytes ? REQUEST_TIMEOUT_MS : RESPONSE_TIMEOUT_MS);
+              if (sentBytes > 0) restartTimer(PROGRESS_TIMEOUT_MS);
               options.onProgress?.(sentBytes / body.sizeBytes);
             },
           });

@@ -90,6 +90,24 @@ it('abandons an attempt after 10 s without progress', async () => {
   expect(await listUploads()).toMatchObject([{ failureCode: null }]);
 });
 
+it('abandons an attempt that has sent bytes only after 60 s without progress', async () => {
+  let uploadSignal;
+  phone.platform.media.uploadFile = ({ signal, onProgress }) =>
+    new Promise((_resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new Error('upload was aborted')));
+      onProgress(1);
+      uploadSignal ??= signal;
+    });
+  await share();
+  await waitUntil('the upload has started', () => uploadSignal !== undefined);
+
+  await agency.clock.advanceTime(59_999);
+  expect(uploadSignal.aborted).toBe(false);
+  await agency.clock.advanceTime(1);
+
+  expect(uploadSignal.aborted).toBe(true);
+});
+
 it('waits longer for the response while the last bytes leave the send buffer', async () => {
   mediaServer.responseDelayMs = 45_000;
   const id = await share();
