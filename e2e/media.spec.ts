@@ -1,5 +1,6 @@
 import { offsetFromScene } from '@/dev/seed/scene';
 import { ApiUser } from '@/dev/server/apiUser';
+import { formatCoordinate } from '@/services/geo/format';
 
 import { expect, test } from './support/fixtures';
 import {
@@ -29,6 +30,19 @@ async function openPhoto(page) {
   return page.locator('img[src^="blob:"]').getAttribute('src');
 }
 
+/** The distance in points between the centers of `marker` and the phone's own marker. */
+async function getDistanceFromOwnMarker(page, marker) {
+  const boxes = [
+    await marker.boundingBox(),
+    await page.getByRole('img', { name: 'Your position' }).boundingBox(),
+  ];
+  const [first, second] = boxes.map(({ x, y, width, height }) => ({
+    x: x + width / 2,
+    y: y + height / 2,
+  }));
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 function countTemporaryFiles(page) {
   return page.evaluate(() => window.readback.platform.media.files.getFileCount());
 }
@@ -48,9 +62,15 @@ test('acceptance check 9: media is plotted', async ({ openPhone, server }) => {
 
   expect(await waitForItem(server)).toMatchObject(CAPTURE_POSITION);
   await recipient.page.bringToFront();
-  await expect(
-    recipient.page.getByRole('button', { name: /^Photo by Alex Rivera/ }),
-  ).toBeAttached();
+  await recipient.setPosition(CAPTURE_POSITION);
+  const pin = recipient.page.getByRole('button', { name: /^Photo by Alex Rivera/ });
+  await expect(pin).toBeVisible();
+  await pressButton(recipient.page, 'Center on my position');
+  await expect.poll(() => getDistanceFromOwnMarker(recipient.page, pin)).toBeLessThan(1);
+  await pin.click();
+  await expect(recipient.page.getByRole('img', { name: 'Photo by Alex Rivera' })).toBeVisible();
+  await pressButton(recipient.page, 'Back');
+
   await recipient.page.getByRole('tab', { name: /^Messages/ }).click();
   await pressButton(recipient.page, /^Engine 7/);
   await expect(
@@ -71,6 +91,7 @@ test('acceptance check 9: media is plotted', async ({ openPhone, server }) => {
   await expect(
     recipient.page.getByRole('button', { name: /^Photo by Alex Rivera/ }),
   ).toBeInViewport();
+  await expect(recipient.page.getByText(formatCoordinate(CAPTURE_POSITION))).toBeVisible();
 });
 
 for (const [orientation, target] of [

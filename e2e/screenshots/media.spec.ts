@@ -1,4 +1,4 @@
-import { SCENE_CENTER } from '@/dev/seed/scene';
+import { offsetFromScene, SCENE_CENTER } from '@/dev/seed/scene';
 
 import { expect, test } from '../support/fixtures';
 import {
@@ -60,6 +60,38 @@ test('capture', async ({ openPhone }) => {
   });
   await expect(page.getByText('could not be opened')).toBeVisible();
   await phone.takeScreenshots('capture-error');
+});
+
+test('camera failure', async ({ openPhone }) => {
+  const phone = await openPhone('rivera');
+  const { page } = phone;
+  await pressButton(page, 'Capture');
+  // The preview's camera draws on a canvas, and fails without its context.
+  await page.evaluate(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = () => {
+      HTMLCanvasElement.prototype.getContext = getContext;
+      return null;
+    };
+  });
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('The camera did not start')).toBeVisible();
+  await phone.takeScreenshots('capture-camera-failed');
+});
+
+test('media pin', async ({ openPhone }) => {
+  const phone = await openPhone('rivera');
+  const { page } = phone;
+  await takeMarkedPhoto(phone);
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Fire showing, second floor');
+  await shareTo(page, 'Engine 7');
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await expect(page.getByTestId('upload-bubble')).toBeHidden();
+  await phone.setPosition(offsetFromScene(-40, 60));
+  await pressButton(page, /^Photo by/);
+  await pressButton(page, 'Show on map');
+  await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
+  await phone.takeScreenshots('map-media');
 });
 
 test('annotate', async ({ openPhone }) => {

@@ -22,7 +22,7 @@ export function Viewfinder({ onReadyChange, ...cameraProps }: ViewfinderProps): 
       <ScrollView contentContainerStyle={styles.failure}>
         <ErrorState
           title="The camera did not start"
-          message="Close any other app that is using it."
+          message="Close other apps that use it."
           onRetry={() => setHasFailed(false)}
         />
       </ScrollView>

@@ -9,21 +9,21 @@ import { drawScene, SCENE_HEIGHT, SCENE_WIDTH } from './drawScene';
 const PHOTO_SCALE = 5;
 const FRAME_INTERVAL_MS = 100;
 
-export function FakeCamera({ ref, facing, onReady }: CameraProps): ReactElement {
+export function FakeCamera({ ref, facing, onReady, onError }: CameraProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const recorderRef = useRef<MediaRecorder>(null);
   const isMirrored = facing === 'front';
 
   useEffect(() => {
     const context = canvasRef.current?.getContext('2d');
-    if (!context) return undefined;
+    if (!context) return onError(new Error('canvas has no 2d context'));
     drawScene(context, 0, isMirrored);
     onReady();
     const timer = setInterval(() => {
       if (recorderRef.current) drawScene(context, performance.now(), isMirrored);
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isMirrored, onReady]);
+  }, [isMirrored, onReady, onError]);
 
   useImperativeHandle(ref, () => ({
     takePhoto() {
