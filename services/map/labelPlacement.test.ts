@@ -40,14 +40,16 @@ it('hides a label that has no free side', () => {
   expect(placement).toBe('hidden');
 });
 
-it.each<Partial<Marker>>([{ isStale: true }, { isSelected: true }, { symbol: 'exercise' }])(
-  'never hides the label of a marker with %j',
-  (fields) => {
-    const neighbors = [createMarker(0, 55), createMarker(0, -55)];
+it.each<Partial<Marker>>([
+  { isStale: true },
+  { isSelected: true },
+  { symbol: 'incident' },
+  { symbol: 'exercise' },
+])('never hides the label of a marker with %j', (fields) => {
+  const neighbors = [createMarker(0, 55), createMarker(0, -55)];
 
-    expect(getPlacements(createMarker(0, 0, fields), ...neighbors)[0]).toBe('below');
-  },
-);
+  expect(getPlacements(createMarker(0, 0, fields), ...neighbors)[0]).toBe('below');
+});
 
 it('finds an overlap across the antimeridian', () => {
   const markers = [createMarker(0, 0, { lon: 179.997 }), createMarker(0, 0, { lon: -179.997 })];

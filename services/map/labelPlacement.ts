@@ -50,9 +50,9 @@ function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
-/** Without its label, a stale marker would not show its age, and an exercise could pass as real. */
+/** Only the label gives a stale marker's age and an incident's address, and names an exercise. */
 function isLabelRequired({ isSelected, isStale, symbol }: Marker): boolean {
-  return isSelected || isStale || symbol === 'exercise';
+  return isSelected || isStale || symbol === 'incident' || symbol === 'exercise';
 }
 
 /**
