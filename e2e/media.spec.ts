@@ -4,6 +4,7 @@ import { formatCoordinate } from '@/services/geo/format';
 
 import { expect, test } from './support/fixtures';
 import {
+  addLabel,
   openCamera,
   pickFromLibrary,
   pressButton,
@@ -167,6 +168,19 @@ test('plays a video with its annotation layer over it', async ({ openPhone, serv
   await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
   const player = page.getByRole('img', { name: 'Video by Alex Rivera' });
   await expect(player.getByTestId('annotation-overlay').locator('path').last()).toBeVisible();
+});
+
+test('stores a text label where it was placed', async ({ openPhone, server }) => {
+  const { page } = await openPhone('rivera');
+  await openCamera(page);
+  await pressButton(page, 'Take photo');
+
+  await addLabel(page, 'Side C', { x: 0.3, y: 0.6 });
+  await shareTo(page, 'Engine 7');
+
+  expect((await waitForItem(server)).annotationLayer.shapes).toMatchObject([
+    { kind: 'label', text: 'Side C', points: [{ x: expect.closeTo(0.3), y: expect.closeTo(0.6) }] },
+  ]);
 });
 
 test('undoes the latest mark only', async ({ openPhone, server }) => {

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { AppContext } from '@/contexts/AppContext';
@@ -12,17 +12,12 @@ const ORIGINAL = { uri: 'file:///original.heic', sizeBytes: 9 };
 const CONVERTED = { uri: 'file:///converted.jpg', sizeBytes: 9, widthPx: 3, heightPx: 4 };
 
 let agency: TestAgency;
+let queryClient: QueryClient;
 
-beforeEach(() => {
-  agency = new TestAgency();
-});
-afterEach(() => agency.close());
-
-it('deletes a draft that is ready only after its screen has closed', async () => {
+async function renderCapture() {
   const { platform, services } = await agency.signInPhone(agency.dana);
-  const deleteFile = jest.spyOn(platform.media.files, 'deleteFile').mockResolvedValue();
-  const queryClient = createQueryClient(services, platform);
-  const { result, unmount } = renderHook(() => useCapture(jest.fn(), jest.fn()), {
+  queryClient = createQueryClient(services, platform);
+  const hook = renderHook(() => useCapture(jest.fn(), jest.fn()), {
     wrapper: ({ children }) => (
       <QueryClientProvider client={queryClient}>
         <AppContext value={{ platform, services, views: {} as PlatformViews }}>
@@ -31,6 +26,38 @@ it('deletes a draft that is ready only after its screen has closed', async () =>
       </QueryClientProvider>
     ),
   });
+  return { ...hook, platform, services };
+}
+
+beforeEach(() => {
+  agency = new TestAgency();
+});
+
+afterEach(() => {
+  // A mutation's garbage collection timer would keep the process running.
+  for (const mutation of queryClient.getMutationCache().getAll()) mutation.destroy();
+  return agency.close();
+});
+
+it('limits a recording to 60 s', async () => {
+  const { result, unmount } = await renderCapture();
+  const recordVideo = jest.fn(() => new Promise<never>(() => undefined));
+  result.current.cameraRef.current = {
+    recordVideo,
+    takePhoto: jest.fn(),
+    stopRecording: jest.fn(),
+  };
+
+  act(() => result.current.start('video'));
+
+  await waitFor(() => expect(result.current.recordingStartedAtMs).not.toBeNull());
+  expect(recordVideo).toHaveBeenCalledWith(expect.objectContaining({ maxDurationSec: 60 }));
+  unmount();
+});
+
+it('deletes a draft that is ready only after its screen has closed', async () => {
+  const { platform, services, result, unmount } = await renderCapture();
+  const deleteFile = jest.spyOn(platform.media.files, 'deleteFile').mockResolvedValue();
   platform.media.convertToJpeg = async () => CONVERTED;
   platform.media.pickFromLibrary = async () => ({
     type: 'photo',
@@ -44,8 +71,4 @@ it('deletes a draft that is ready only after its screen has closed', async () =>
 
   await waitFor(() => expect(deleteFile).toHaveBeenCalledWith(CONVERTED));
   expect(services.media.drafts.getDraft()).toBeNull();
-  queryClient
-    .getMutationCache()
-    .getAll()
-    .forEach((mutation) => mutation.destroy());
 });
