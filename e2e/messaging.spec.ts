@@ -16,8 +16,12 @@ test('acceptance check 2: message sends', async ({ openPhone }) => {
   const receiver = await openPhone('okafor');
   await openConversation(sender.page, 'Engine 7');
   await openConversation(receiver.page, 'Engine 7');
+  await getComposer(sender.page).fill('Staging at north gate');
 
-  await sendMessage(sender.page, 'Staging at north gate');
+  await Promise.all([
+    getButton(sender.page, 'Send').click(),
+    expect(getMessage(receiver.page, 'Staging at north gate')).toBeVisible({ timeout: 3000 }),
+  ]);
 
   await expect(getMessage(receiver.page, 'Staging at north gate')).toContainText(
     'Alex Rivera · E7',
@@ -57,6 +61,12 @@ test('acceptance check 5: offline queue', async ({ openPhone, server }) => {
   const okafor = await ApiUser.signIn(server, 'okafor');
   const messages = await okafor.listMessages((await okafor.getConversation('Engine 7')).id);
   expect(messages.map(({ body }) => body)).toEqual(['First line', 'Second line']);
+});
+
+test('a user without conversations sees the empty state', async ({ openPhone }) => {
+  const { page } = await openPhone('osei');
+
+  await expect(page.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
 });
 
 test('a direct conversation starts from a search', async ({ openPhone }) => {

@@ -98,3 +98,12 @@ it('separates the messages of different days', async () => {
     'Today',
   ]);
 });
+
+it('plays the success haptic on Acknowledge', async () => {
+  await receiveMessage('Evacuate', { ackRequired: true });
+  await renderList();
+
+  await pressControl('Acknowledge');
+
+  expect(phone.platform.haptics.history).toEqual(['success']);
+});

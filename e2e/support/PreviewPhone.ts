@@ -72,14 +72,16 @@ export class PreviewPhone {
     }, position);
   }
 
-  /** Moves the clocks of the server and of this phone forward together. */
-  async advanceTime(durationMs: number): Promise<void> {
+  /** Moves the clocks of the server, this phone and `otherPhones` forward together. */
+  async advanceTime(durationMs: number, ...otherPhones: PreviewPhone[]): Promise<void> {
     await this.server.advanceTime(durationMs);
-    await this.page.evaluate((durationMs) => {
-      const { clock } = window.readback.platform;
-      clock.skipTime(durationMs);
-      return clock.advanceTime(0);
-    }, durationMs);
+    for (const { page } of [this, ...otherPhones]) {
+      await page.evaluate((durationMs) => {
+        const { clock } = window.readback.platform;
+        clock.skipTime(durationMs);
+        return clock.advanceTime(0);
+      }, durationMs);
+    }
   }
 
   async expectNoAccessibilityViolations(): Promise<void> {
