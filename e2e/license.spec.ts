@@ -95,3 +95,14 @@ test('a change to a valid license leaves the open screen as it is', async ({
   await expect(getText(page, 'Annual license expires in 5 days')).toBeVisible();
   await expect(page.getByRole('searchbox')).toHaveValue('Ward');
 });
+
+test('Retry and its result both stay in view on a small phone', async ({ openPhone, server }) => {
+  await createSeedAgency(server, 'EXPIRED');
+  const { page } = await openPhone('rivera', { agencyCode: 'EXPIRED' });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getText(page, /^No change at/)).toBeInViewport();
+  await expect(getButton(page, 'Retry')).toBeInViewport({ ratio: 1 });
+});

@@ -54,15 +54,13 @@ export function LicenseBlockedScreen(): ReactElement | null {
         statusLabel={label}
         nowMs={nowMs}
       />
-      {unsentCounts && unsentCounts.total > 0 && (
-        <View style={styles.note}>
-          <Icon name="time-outline" size={18} color={colors.secondary} />
-          <AppText variant="secondary" style={styles.noteText}>
-            Kept on this phone to send later: {describeUnsentItems(unsentCounts)}.
-          </AppText>
-        </View>
-      )}
       <View style={styles.actions}>
+        <Button
+          label={check.isPending ? 'Checking…' : 'Retry'}
+          icon="refresh"
+          isBusy={check.isPending}
+          onPress={() => check.mutate()}
+        />
         {check.data?.result === 'invalid' && (
           <Banner
             tone="attention"
@@ -73,12 +71,14 @@ export function LicenseBlockedScreen(): ReactElement | null {
         {check.data?.result === 'unreachable' && (
           <Banner icon="cloud-offline" message="Can’t reach the server. Check your connection." />
         )}
-        <Button
-          label={check.isPending ? 'Checking…' : 'Retry'}
-          icon="refresh"
-          isBusy={check.isPending}
-          onPress={() => check.mutate()}
-        />
+        {unsentCounts && unsentCounts.total > 0 && (
+          <View style={styles.note}>
+            <Icon name="time-outline" size={18} color={colors.secondary} />
+            <AppText variant="secondary" style={styles.noteText}>
+              Kept on this phone to send later: {describeUnsentItems(unsentCounts)}.
+            </AppText>
+          </View>
+        )}
         <Button label="Sign out" variant="secondary" onPress={() => setIsConfirmingSignOut(true)} />
       </View>
       {isConfirmingSignOut && <SignOutDialog onCancel={() => setIsConfirmingSignOut(false)} />}
