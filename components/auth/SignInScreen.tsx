@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText, Banner, Button, CenteredPage, TextField } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, fontScaleLimits, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
 import { useSessionState } from '@/hooks/session/useSession';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -108,7 +108,7 @@ function Brand(): ReactElement {
       <View aria-hidden style={[styles.logo, { borderRadius: logoSize * 0.28 }]}>
         <Image source={LOGO} style={{ width: logoSize, height: logoSize }} />
       </View>
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant="display" maxFontSizeMultiplier={fontScaleLimits.chrome}>
         Readback
       </AppText>
       <AppText color={colors.secondary} align="center">

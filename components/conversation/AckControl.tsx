@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Icon } from '@/components/ui';
 import { colors, radii, sizes, spacing, tones } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatTime } from '@/services/format';
 import type { MessageView, OwnAck } from '@/services/messaging/types';
 
@@ -45,6 +46,7 @@ export function AckControl({ message, onAcknowledge }: AckControlProps): ReactEl
 
 /** As high as the button, so that a double tap cannot land on another message's button. */
 function AckConfirmation({ ack }: { ack: OwnAck }): ReactElement {
+  const isLargeText = useIsLargeText();
   const isPending = ack.deliveryState === 'pending';
   const tone = isPending ? tones.neutral : tones.good;
   return (
@@ -53,7 +55,9 @@ function AckConfirmation({ ack }: { ack: OwnAck }): ReactElement {
       aria-live="polite"
       style={[styles.confirmation, { backgroundColor: tone.tint, borderColor: tone.border }]}
     >
-      <Icon name={isPending ? 'time-outline' : 'checkmark-circle'} size={24} color={tone.text} />
+      {!isLargeText && (
+        <Icon name={isPending ? 'time-outline' : 'checkmark-circle'} size={24} color={tone.text} />
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={tone.text}>
           You acknowledged

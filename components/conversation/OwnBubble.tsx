@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MediaAttachment } from '@/components/media/MediaAttachment';
 import { AppText, Gradient, Icon, Touchable, type IconName } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinDetails } from '@/services/format';
 import type { MessageDeliveryState, MessageView } from '@/services/messaging/types';
 
@@ -24,6 +25,7 @@ interface OwnBubbleProps {
 
 export function OwnBubble({ message, onShowAcks }: OwnBubbleProps): ReactElement {
   const { label, icon } = DELIVERY_STATES[message.deliveryState];
+  const isLargeText = useIsLargeText();
   const isStored = message.sequence !== null;
   return (
     <Gradient
@@ -31,6 +33,7 @@ export function OwnBubble({ message, onShowAcks }: OwnBubbleProps): ReactElement
       style={[
         bubbleStyles.bubble,
         bubbleStyles.own,
+        isLargeText && styles.fullWidth,
         message.mediaId !== null && bubbleStyles.withMedia,
       ]}
     >
@@ -83,6 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
+  fullWidth: { maxWidth: '100%' },
   shrink: { flexShrink: 1 },
   ackTarget: { justifyContent: 'center', marginVertical: -2 },
   ackCount: {

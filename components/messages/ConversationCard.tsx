@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, CountBadge, StatusTag } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatCompactAge } from '@/services/format';
 import type { ConversationView } from '@/services/messaging/types';
 
@@ -20,7 +21,9 @@ export const ConversationCard = memo(function ConversationCard({
   nowMs,
 }: ConversationCardProps): ReactElement {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { title, unreadCount, pendingAckCount, failedMessageCount, lastMessageAt } = conversation;
+  const lineCount = isLargeText ? 2 : 1;
   const preview = getPreviewText(conversation);
   const age = lastMessageAt && formatCompactAge(lastMessageAt, nowMs);
   const ackLabel = pendingAckCount > 0 && `${pendingAckCount} to acknowledge`;
@@ -37,10 +40,10 @@ export const ConversationCard = memo(function ConversationCard({
       onPress={() => router.navigate(`/conversation/${conversation.id}`)}
       style={styles.card}
     >
-      <ConversationAvatar conversation={conversation} size={52} />
+      {!isLargeText && <ConversationAvatar conversation={conversation} size={52} />}
       <View style={styles.content}>
         <View style={styles.line}>
-          <AppText variant="cardTitle" numberOfLines={1} style={styles.text}>
+          <AppText variant="cardTitle" numberOfLines={lineCount} style={styles.text}>
             {title}
           </AppText>
           <AppText variant="caption">{age}</AppText>
@@ -48,7 +51,7 @@ export const ConversationCard = memo(function ConversationCard({
         <View style={styles.line}>
           <AppText
             color={unreadLabel ? colors.body : colors.secondary}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={[styles.text, styles.preview]}
           >
             {preview}

@@ -5,6 +5,7 @@ import { SaveFailureBanner } from '@/components/status/SaveFailureBanner';
 import { IconTile, Row, RowGroup, SectionLabel, StatusTag, Toggle } from '@/components/ui';
 import { usePlatform, useServices } from '@/contexts/AppContext';
 import { useCommand } from '@/hooks/useCommand';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNow } from '@/hooks/useNow';
 import type { HrSettingsRequest } from '@/services/api/schema';
 import { formatAge, joinDetails } from '@/services/format';
@@ -85,6 +86,7 @@ function PairingRow({
   lastSeenAtMs,
   nowMs,
 }: WatchStatus & { nowMs: number }): ReactElement {
+  const isLargeText = useIsLargeText();
   if (!pairedWatch) {
     return (
       <Row
@@ -108,7 +110,9 @@ function PairingRow({
         isAppInstalled ? connection : 'Install Readback on it to acknowledge from your wrist.'
       }
       leading={<IconTile icon="watch" tone={tone} />}
-      trailing={<StatusTag tone={tone} label={isAppInstalled ? 'Paired' : 'No app'} />}
+      trailing={
+        !isLargeText && <StatusTag tone={tone} label={isAppInstalled ? 'Paired' : 'No app'} />
+      }
     />
   );
 }

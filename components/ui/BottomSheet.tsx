@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, motion, radii, spacing } from '@/constants/theme';
+import { colors, fontScaleLimits, motion, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -74,11 +74,20 @@ function SheetPanel({
           <View style={styles.handle} />
           <View style={styles.titleRow}>
             <View style={styles.fill}>
-              <AppText role="heading" variant="heading" numberOfLines={2}>
+              <AppText
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={fontScaleLimits.chrome}
+              >
                 {title}
               </AppText>
               {!!subtitle && (
-                <AppText variant="secondary" numberOfLines={2}>
+                <AppText
+                  variant="secondary"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={fontScaleLimits.chrome}
+                >
                   {subtitle}
                 </AppText>
               )}

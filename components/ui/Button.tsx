@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones, type GradientName } from '@/constants/theme';
+import {
+  colors,
+  fontScaleLimits,
+  type GradientName,
+  radii,
+  sizes,
+  spacing,
+  tones,
+} from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -28,6 +37,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   trailingIcon?: IconName;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -37,11 +47,14 @@ export function Button({
   icon,
   trailingIcon,
   isBusy = false,
+  maxFontSizeMultiplier = fontScaleLimits.content,
   onPress,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { labelColor, gradient } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
+  const areIconsShown = !isBusy && !isLargeText;
   return (
     <Touchable
       aria-label={label}
@@ -51,23 +64,24 @@ export function Button({
       style={[
         styles.button,
         { minHeight: HEIGHTS[size] },
-        size === 'small' && styles.small,
+        (size === 'small' || isLargeText) && styles.narrowPadding,
         variant === 'secondary' && styles.secondary,
         style,
       ]}
     >
       {gradient && <Gradient name={gradient} direction="horizontal" style={styles.fill} />}
       {isBusy && <ActivityIndicator aria-hidden color={labelColor} />}
-      {!isBusy && icon && <Icon name={icon} color={labelColor} />}
+      {areIconsShown && icon && <Icon name={icon} color={labelColor} />}
       <AppText
         variant={size === 'small' ? 'bodyStrong' : 'button'}
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}
       </AppText>
-      {!isBusy && trailingIcon && <Icon name={trailingIcon} color={labelColor} />}
+      {areIconsShown && trailingIcon && <Icon name={trailingIcon} color={labelColor} />}
     </Touchable>
   );
 }
@@ -82,7 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
-  small: { paddingHorizontal: spacing.md },
+  narrowPadding: { paddingHorizontal: spacing.md },
   secondary: {
     backgroundColor: colors.subtleFill,
     borderWidth: 1,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -11,6 +12,7 @@ interface RowProps {
   titleColor?: string;
   /** A string is shown as secondary text; an element is shown as it is. */
   subtitle?: ReactNode;
+  /** Decorative: it is omitted at large text sizes. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes the whole row a button; `trailing` must then not be a control. */
@@ -28,9 +30,10 @@ export function Row({
   onPress,
   ...viewProps
 }: RowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, fontScaleLimits, sizes, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -29,6 +29,7 @@ export function SearchField({ isOnGradient = false, ...props }: SearchFieldProps
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxFontSizeMultiplier={fontScaleLimits.chrome}
       frameStyle={[styles.frame, isOnGradient && styles.onGradient]}
       trailing={
         props.value !== '' && (
