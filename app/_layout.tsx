@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenErrorBoundary } from '@/components/errors/ScreenErrorBoundary';
-import { Prompts } from '@/components/status/Prompts';
+import { PromptLayout } from '@/components/status/PromptLayout';
 import { colors } from '@/constants/theme';
 import { useSessionState } from '@/hooks/session/useSession';
 
@@ -21,29 +21,30 @@ export default function RootLayout(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <Stack
-        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      >
-        <Stack.Protected guard={status === 'active'}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="conversation/[id]" />
-          <Stack.Screen name="incident/[id]" />
-          <Stack.Screen name="settings" />
-          <Stack.Screen name="capture" />
-          {/* A stroke that starts at the edge must not swipe the screen away. */}
-          <Stack.Screen name="annotate" options={{ gestureEnabled: false }} />
-          <Stack.Screen name="media/[id]" />
-        </Stack.Protected>
-        <Stack.Protected guard={status === 'licenseBlocked'}>
-          <Stack.Screen name="license-blocked" />
-        </Stack.Protected>
-        <Stack.Protected guard={status === 'signedOut'}>
-          <Stack.Screen name="sign-in" />
-          <Stack.Screen name="code-entry" />
-        </Stack.Protected>
-      </Stack>
-      {status === 'active' && <Prompts />}
+      <PromptLayout>
+        <Stack
+          screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        >
+          <Stack.Protected guard={status === 'active'}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="conversation/[id]" />
+            <Stack.Screen name="incident/[id]" />
+            <Stack.Screen name="settings" />
+            <Stack.Screen name="capture" />
+            {/* A stroke that starts at the edge must not swipe the screen away. */}
+            <Stack.Screen name="annotate" options={{ gestureEnabled: false }} />
+            <Stack.Screen name="media/[id]" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'licenseBlocked'}>
+            <Stack.Screen name="license-blocked" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'signedOut'}>
+            <Stack.Screen name="sign-in" />
+            <Stack.Screen name="code-entry" />
+          </Stack.Protected>
+        </Stack>
+      </PromptLayout>
     </ThemeProvider>
   );
 }

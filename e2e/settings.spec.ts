@@ -2,7 +2,7 @@ import { ApiUser } from '@/dev/server/apiUser';
 import type { HrSettings } from '@/services/api/schema';
 
 import { expect, test } from './support/fixtures';
-import { getButton, getText, pairWatch } from './support/screenActions';
+import { getButton, getText, pairWatch, raiseHighHeartRateAlert } from './support/screenActions';
 
 test('acceptance check 7: console lock', async ({ openPhone, server }) => {
   const { page } = await openPhone('rivera');
@@ -65,6 +65,33 @@ test('a low battery changes the interval only when the user agrees', async ({ op
   await getButton(page, 'Use 5 min').click();
 
   await expect(page.getByRole('radio', { name: '5 min', exact: true })).toBeChecked();
+});
+
+test('the header stays usable while a prompt is shown', async ({ openPhone }) => {
+  const { page } = await openPhone('rivera');
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'Share my location' }).click();
+  await page.evaluate(() =>
+    window.readback.platform.battery.setStatus({ levelPct: 14, isCharging: false }),
+  );
+  await expect(getText(page, 'Battery below 15%')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'New message')).toBeVisible();
+});
+
+test('a heart rate alert raised offline says that command may not know', async ({ openPhone }) => {
+  const phone = await openPhone('rivera');
+  const { page } = phone;
+  await pairWatch(page);
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'Heart rate monitoring' }).click();
+  await phone.setConnected(false);
+
+  await raiseHighHeartRateAlert(phone);
+
+  await expect(getText(page, 'command may not know')).toBeVisible();
 });
 
 test('Messages warns while alerts cannot arrive, and leads to the fix', async ({ openPhone }) => {

@@ -8,6 +8,7 @@ import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { BackHeader, Banner, EmptyState, ErrorState, Screen } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
+import { useScreenOffset } from '@/contexts/ScreenOffsetContext';
 import { useConversation } from '@/hooks/messaging/useConversations';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useHasSnapshot } from '@/hooks/useHasSnapshot';
@@ -53,6 +54,7 @@ export function ConversationScreen({ conversationId }: { conversationId: string 
 function OpenConversation({ conversation }: { conversation: ConversationView }): ReactElement {
   const { messaging } = useServices();
   const insets = useSafeAreaInsets();
+  const screenOffset = useScreenOffset();
   const messageList = useRef<MessageListHandle>(null);
   const { id } = conversation;
   useFocusEffect(useCallback(() => messaging.showConversation(id), [id, messaging]));
@@ -62,7 +64,7 @@ function OpenConversation({ conversation }: { conversation: ConversationView }):
       {/* The keyboard covers the home indicator, whose inset the composer already includes. */}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={screenOffset - insets.bottom}
         style={styles.fill}
       >
         <ConversationHeader conversation={conversation} />

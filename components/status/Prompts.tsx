@@ -1,44 +1,50 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { AppText, Button, Card, IconTile, type IconName } from '@/components/ui';
-import { colors, shadows, spacing, tones, type Tone } from '@/constants/theme';
+import { AppText, Button, IconTile, type IconName } from '@/components/ui';
+import { colors, fontScaleLimits, spacing, tones, type Tone } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
 import { useCommand } from '@/hooks/useCommand';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatInterval } from '@/services/format';
 import { describeHeartRateAlert, HEART_RATE_ALERT_TITLES } from '@/services/heartRate/alertContent';
 import { LOW_BATTERY_PCT } from '@/services/tracking/lowBattery';
 
-/** Floats over any signed-in screen. It is not modal, so orders can still be read and answered. */
+/** The heart rate alert or the low-battery suggestion. `PromptLayout` positions it. */
 export function Prompts(): ReactElement | null {
   const { heartRate, lowBattery } = useServices();
   const { runCommand } = useCommand();
   const alert = useStore(heartRate.store, (state) => state.activeAlert);
   const intervalSec = useStore(lowBattery.store, (state) => state.suggestedIntervalSec);
+  const isOffline = useIsOffline();
 
   if (alert) {
+    const delivery = isOffline
+      ? 'Offline, so command may not know. Use your radio.'
+      : 'Command is being alerted.';
     return (
-      <PromptCard
+      <PromptPanel
         icon={alert.kind === 'noSignal' ? 'heart-dislike' : 'heart'}
         tone="danger"
         title={HEART_RATE_ALERT_TITLES[alert.kind]}
-        message={`${describeHeartRateAlert(alert)} Command is being alerted.`}
+        message={`${describeHeartRateAlert(alert)} ${delivery}`}
       >
         <Button
           label="Dismiss"
           variant="secondary"
           size="small"
+          maxFontSizeMultiplier={fontScaleLimits.chrome}
           onPress={() => runCommand(() => heartRate.dismissAlert())}
           style={styles.action}
         />
-      </PromptCard>
+      </PromptPanel>
     );
   }
   if (intervalSec === null) return null;
   return (
-    <PromptCard
+    <PromptPanel
       icon="battery-dead"
       tone="attention"
       title={`Battery below ${LOW_BATTERY_PCT}%`}
@@ -48,20 +54,22 @@ export function Prompts(): ReactElement | null {
         label="Not now"
         variant="secondary"
         size="small"
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
         onPress={() => lowBattery.dismissSuggestion()}
         style={styles.action}
       />
       <Button
         label={`Use ${formatInterval(intervalSec)}`}
         size="small"
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
         onPress={() => runCommand(() => lowBattery.acceptSuggestion())}
         style={styles.action}
       />
-    </PromptCard>
+    </PromptPanel>
   );
 }
 
-interface PromptCardProps {
+interface PromptPanelProps {
   icon: IconName;
   tone: Tone;
   title: string;
@@ -69,46 +77,55 @@ interface PromptCardProps {
   children: ReactNode;
 }
 
-function PromptCard({ icon, tone, title, message, children }: PromptCardProps): ReactElement {
-  const top = useSafeAreaInsets().top + spacing.sm;
+function PromptPanel({ icon, tone, title, message, children }: PromptPanelProps): ReactElement {
+  const { top } = useSafeAreaInsets();
   return (
-    <Card
+    <View
       role="alert"
       aria-live="assertive"
       style={[
-        styles.card,
-        { top, borderColor: tones[tone].fill },
+        styles.panel,
+        // The negative margin hides the status bar padding of the screen below.
+        { paddingTop: top + spacing.sm, marginBottom: -top, borderColor: tones[tone].fill },
         tone === 'danger' && styles.alarm,
       ]}
     >
-      <ScrollView bounces={false} contentContainerStyle={styles.summary}>
-        <IconTile icon={icon} tone={tone} size={48} shape="circle" />
+      <View style={styles.summary}>
+        <IconTile icon={icon} tone={tone} shape="circle" />
         <View style={styles.text}>
-          <AppText role="heading" variant="cardTitle">
+          <AppText
+            role="heading"
+            variant="cardTitle"
+            maxFontSizeMultiplier={fontScaleLimits.chrome}
+          >
             {title}
           </AppText>
-          <AppText variant="secondary" color={colors.body}>
+          <AppText
+            variant="secondary"
+            color={colors.body}
+            maxFontSizeMultiplier={fontScaleLimits.chrome}
+          >
             {message}
           </AppText>
         </View>
-      </ScrollView>
+      </View>
       <View style={styles.actions}>{children}</View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    maxHeight: '60%',
-    gap: spacing.md,
-    boxShadow: shadows.floating,
+  panel: {
+    zIndex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 2,
+    backgroundColor: colors.card,
   },
   alarm: { backgroundColor: colors.alarm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
 });

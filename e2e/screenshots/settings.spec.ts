@@ -1,9 +1,16 @@
-import { setLicense } from '@/dev/seed/agency';
+import { EMAILS, setLicense } from '@/dev/seed/agency';
 import { SCENE_CENTER } from '@/dev/seed/scene';
 import { ApiUser } from '@/dev/server/apiUser';
 
 import { expect, test } from '../support/fixtures';
-import { getButton, getText, pairWatch, reportHeartRate } from '../support/screenActions';
+import {
+  getButton,
+  getText,
+  openConversation,
+  pairWatch,
+  raiseHighHeartRateAlert,
+  reportHeartRate,
+} from '../support/screenActions';
 
 test('locked tracking and a watch', async ({ openPhone, server }) => {
   const rivera = await ApiUser.signIn(server, 'rivera');
@@ -28,11 +35,7 @@ test('locked tracking and a watch', async ({ openPhone, server }) => {
   await phone.takeScreenshots('settings-account');
 
   await getButton(page, 'Back').click();
-  for (let sampleCount = 0; sampleCount < 3; sampleCount++) {
-    await phone.advanceTime(10_000);
-    await reportHeartRate(page, 172);
-  }
-  await expect(getText(page, 'High heart rate')).toBeVisible();
+  await raiseHighHeartRateAlert(phone);
   await phone.takeScreenshots('heart-rate-alert');
 });
 
@@ -80,4 +83,27 @@ test('location denied on an iPhone', async ({ openPhone }) => {
   await pairWatch(phone.page, { platform: 'watchA', hasHrSensor: false, isAppInstalled: false });
   await getButton(phone.page, 'Settings').click();
   await phone.takeScreenshots('settings-location-denied');
+});
+
+test('an acknowledgement that the server refuses', async ({ openPhone, server }) => {
+  const cho = await ApiUser.signIn(server, 'cho');
+  const channel = await cho.getConversation('Engine 7');
+  await cho.sendMessage(channel.id, 'Switch to channel 4', { ackRequired: true });
+  const phone = await openPhone('rivera');
+  const { page } = phone;
+  await openConversation(page, 'Engine 7');
+  await phone.setConnected(false);
+  await getButton(page, 'Acknowledge').click();
+  await getButton(page, 'Back').click();
+  await server.runCli(
+    `team remove-member --agency HARBOR --email ${EMAILS.rivera} --team`,
+    'Engine 7',
+  );
+  await phone.setConnected(true);
+  await expect(getText(page, 'did not reach command')).toBeVisible();
+  await phone.takeScreenshots('messages-failed-updates');
+
+  await getButton(page, 'Review').click();
+  await expect(getText(page, 'The server refused')).toBeVisible();
+  await phone.takeScreenshots('settings-failed-updates');
 });

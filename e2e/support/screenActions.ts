@@ -4,6 +4,7 @@ import { createAgency, EMAILS, SEED_AGENCIES, type Person } from '@/dev/seed/age
 import { captureCode } from '@/dev/server/apiUser';
 import type { PairedWatch } from '@/platform/watchLink';
 
+import type { PreviewPhone } from './PreviewPhone';
 import type { TestServer } from './testServer';
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
@@ -68,4 +69,13 @@ export function reportHeartRate(page: Page, bpm: number): Promise<void> {
     const eventId = random.createUuid();
     watchLink.queueEvents([{ eventId, type: 'heartRate', bpm, timestampMs: clock.getTimeMs() }]);
   }, bpm);
+}
+
+/** Heart rate monitoring must be on. */
+export async function raiseHighHeartRateAlert(phone: PreviewPhone): Promise<void> {
+  for (let sampleCount = 0; sampleCount < 4; sampleCount++) {
+    await phone.advanceTime(10_000);
+    await reportHeartRate(phone.page, 172);
+  }
+  await expect(getText(phone.page, 'High heart rate')).toBeVisible();
 }
