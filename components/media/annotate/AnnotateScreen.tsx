@@ -6,6 +6,7 @@ import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { Banner } from '@/components/ui';
 import { annotationColors, spacing } from '@/constants/theme';
 import { useViews } from '@/contexts/AppContext';
+import { useScreenOffset } from '@/contexts/ScreenOffsetContext';
 import { useDraftExit } from '@/hooks/media/useDraftExit';
 import { usePlayback } from '@/hooks/media/usePlayback';
 import { useShareDraft } from '@/hooks/media/useShareDraft';
@@ -43,6 +44,7 @@ export function AnnotateScreen({
   const { PhotoFlattener, VideoPlayer } = useViews();
   const goBack = useGoBack();
   const isCompact = useIsCompact();
+  const screenOffset = useScreenOffset();
   const [tool, setTool] = useState<AnnotationShape['kind']>('arrow');
   const [color, setColor] = useState<string>(annotationColors.yellow);
   const [shapes, setShapes] = useState<AnnotationShape[]>([]);
@@ -77,7 +79,11 @@ export function AnnotateScreen({
         onUndo={() => setShapes(shapes.slice(0, -1))}
         onClose={goBack}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={screenOffset}
+        style={styles.body}
+      >
         <FittedFrame contentSize={imageSize}>
           {(frameSize) => (
             <>

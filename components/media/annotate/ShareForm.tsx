@@ -5,6 +5,7 @@ import { AppText, Button, Icon, type IconName, Touchable } from '@/components/ui
 import { colors, radii, sizes, spacing, tones } from '@/constants/theme';
 import type { ShareOptions } from '@/hooks/media/useShareDraft';
 import { useConversations } from '@/hooks/messaging/useConversations';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ConversationKind } from '@/services/api/schema';
 import { MAX_CAPTION_LENGTH } from '@/services/media/limits';
 import { selectShareTarget } from '@/services/media/shareTarget';
@@ -32,6 +33,7 @@ interface ShareFormProps {
 
 export function ShareForm({ initialTarget, isBusy, onShare }: ShareFormProps): ReactElement {
   const conversations = useConversations();
+  const isLargeText = useIsLargeText();
   const [caption, setCaption] = useState('');
   const [conversationId, setConversationId] = useState(initialTarget.conversationId);
   const [ackRequired, setAckRequired] = useState(initialTarget.ackRequired);
@@ -57,7 +59,7 @@ export function ShareForm({ initialTarget, isBusy, onShare }: ShareFormProps): R
         value={caption}
         onChangeText={setCaption}
       />
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <Touchable
           aria-label={
             target
@@ -66,10 +68,10 @@ export function ShareForm({ initialTarget, isBusy, onShare }: ShareFormProps): R
           }
           disabled={isBusy}
           onPress={() => setIsChoosing(true)}
-          style={styles.target}
+          style={[styles.target, !isLargeText && styles.fill]}
         >
           <Icon name={target ? KIND_ICONS[target.kind] : 'chatbubbles'} color={tones.brand.text} />
-          <View style={styles.targetText}>
+          <View style={styles.fill}>
             <AppText variant="bodyStrong" numberOfLines={1}>
               {target?.title ?? 'Send to…'}
             </AppText>
@@ -108,8 +110,8 @@ export function ShareForm({ initialTarget, isBusy, onShare }: ShareFormProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  column: { gap: spacing.sm },
   target: {
-    flex: 1,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
@@ -120,6 +122,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.subtleFill,
   },
-  targetText: { flex: 1 },
+  fill: { flex: 1 },
   share: { minWidth: '36%', paddingHorizontal: spacing.md },
 });
