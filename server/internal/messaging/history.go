@@ -33,13 +33,17 @@ func (s *Service) ListHistory(ctx context.Context, caller core.Caller, conversat
 	if page.Limit != nil {
 		pageSize = *page.Limit
 	}
-	ids, err := s.Queries.ListMessageHistoryIDs(ctx, store.ListMessageHistoryIDsParams{
+	historyRows, err := s.Queries.ListMessageHistory(ctx, store.ListMessageHistoryParams{
 		ConversationID: conversationID, BeforeSequence: beforeSequence, PageSize: int32(pageSize),
 	})
 	if err != nil {
 		return api.MessageList{}, fmt.Errorf("list message history: %w", err)
 	}
-	messages, err := s.ListMessagesByID(ctx, s.Queries, caller.AgencyID, ids)
+	rows := make([]store.ListMessagesByIDRow, len(historyRows))
+	for index, row := range historyRows {
+		rows[index] = store.ListMessagesByIDRow(row)
+	}
+	messages, err := s.buildMessages(ctx, s.Queries, caller.AgencyID, rows)
 	if err != nil {
 		return api.MessageList{}, err
 	}
@@ -84,17 +88,24 @@ func (s *Service) ListMessagesByID(ctx context.Context, queries *store.Queries, 
 		return nil, fmt.Errorf("list messages by id: %w", err)
 	}
 	rowsByID := indexByID(rows, func(row store.ListMessagesByIDRow) uuid.UUID { return row.ID })
-	messages := make([]api.Message, 0, len(rows))
+	orderedRows := make([]store.ListMessagesByIDRow, 0, len(rows))
 	for _, id := range ids {
-		row := rowsByID[id]
-		if row == nil {
-			continue
+		if row := rowsByID[id]; row != nil {
+			orderedRows = append(orderedRows, *row)
 		}
+	}
+	return s.buildMessages(ctx, queries, agencyID, orderedRows)
+}
+
+// buildMessages decrypts rows and adds their acknowledgements and media.
+func (s *Service) buildMessages(ctx context.Context, queries *store.Queries, agencyID uuid.UUID, rows []store.ListMessagesByIDRow) ([]api.Message, error) {
+	messages := make([]api.Message, len(rows))
+	for index, row := range rows {
 		body, err := s.Keyring.Decrypt(row.ID, row.BodyCiphertext)
 		if err != nil {
 			return nil, err
 		}
-		messages = append(messages, buildMessage(*row, string(body)))
+		messages[index] = buildMessage(row, string(body))
 	}
 	if err := attachAcks(ctx, queries, messages); err != nil {
 		return nil, err

@@ -21,8 +21,13 @@ CROSS JOIN LATERAL (
     FROM messages WHERE messages.id = requested.id AND agency_id = @agency_id LIMIT 1
 ) AS found;
 
--- name: ListMessageHistoryIDs :many
-SELECT id FROM messages
+-- Has the columns of ListMessagesByID. Going through the ids would read a page of the primary key for
+-- each message, which is seldom cached in a long history.
+-- name: ListMessageHistory :many
+SELECT id, conversation_id, sequence, sender_id, sender_kind, sender_name, body_ciphertext, ack_required,
+    is_silent, is_delivered, media_id, created_at, received_at, ack_closed_at,
+    (CASE WHEN ack_required THEN recipient_ids END)::uuid[] AS ack_recipient_ids
+FROM messages
 WHERE conversation_id = @conversation_id AND sequence < @before_sequence
 ORDER BY sequence DESC
 LIMIT @page_size;
