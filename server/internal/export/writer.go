@@ -1,6 +1,7 @@
 package export
 
 import (
+	"bytes"
 	"encoding/csv"
 	"encoding/json"
 	"fmt"
@@ -35,9 +36,7 @@ type recordWriter interface {
 
 func newRecordWriter(format Format, destination io.Writer, fieldNames []string) (recordWriter, error) {
 	if format == FormatJSONLines {
-		encoder := json.NewEncoder(destination)
-		encoder.SetEscapeHTML(false)
-		return jsonLinesWriter{encoder: encoder, fieldNames: fieldNames}, nil
+		return newJSONLinesWriter(destination, fieldNames), nil
 	}
 	// Without a byte order mark, Excel reads the file in the system's code page.
 	if _, err := io.WriteString(destination, "\uFEFF"); err != nil {
@@ -47,17 +46,39 @@ func newRecordWriter(format Format, destination io.Writer, fieldNames []string) 
 	return csvWriter{writer: writer}, writer.Write(fieldNames)
 }
 
+// jsonLinesWriter writes the members in column order. Encoding a map would sort the names for every record.
 type jsonLinesWriter struct {
-	encoder    *json.Encoder
-	fieldNames []string
+	destination io.Writer
+	line        *bytes.Buffer
+	encoder     *json.Encoder
+	// memberPrefixes holds what precedes each value: `{"id":`, `,"email":` and so on.
+	memberPrefixes []string
+}
+
+func newJSONLinesWriter(destination io.Writer, fieldNames []string) jsonLinesWriter {
+	w := jsonLinesWriter{destination: destination, line: new(bytes.Buffer)}
+	w.encoder = json.NewEncoder(w.line)
+	w.encoder.SetEscapeHTML(false)
+	separator := "{"
+	for _, name := range fieldNames {
+		w.memberPrefixes = append(w.memberPrefixes, separator+strconv.Quote(name)+":")
+		separator = ","
+	}
+	return w
 }
 
 func (w jsonLinesWriter) writeRecord(values []any) error {
-	record := make(map[string]any, len(values))
 	for index, value := range values {
-		record[w.fieldNames[index]] = value
+		w.line.WriteString(w.memberPrefixes[index])
+		if err := w.encoder.Encode(value); err != nil {
+			return err
+		}
+		// Encode ends each value with a newline.
+		w.line.Truncate(w.line.Len() - 1)
 	}
-	return w.encoder.Encode(record)
+	w.line.WriteString("}\n")
+	_, err := w.line.WriteTo(w.destination)
+	return err
 }
 
 func (jsonLinesWriter) flush() error {
