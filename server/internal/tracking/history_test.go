@@ -65,7 +65,7 @@ func TestHistoryPagesWithoutGapOrRepeat(t *testing.T) {
 	first := f.listHistory(lastDay)
 	second := f.listHistory(lastDay + "&cursor=" + *first.NextCursor)
 
-	fixes := append(first.Items, second.Items...)
+	fixes := slices.Concat(first.Items, second.Items)
 	assert.True(t, slices.EqualFunc(backlog, fixes, func(sent api.Fix, stored api.LocationFix) bool { return sent.RecordedAt.Equal(stored.RecordedAt) }))
 	assert.Nil(t, second.NextCursor)
 }
