@@ -1,3 +1,4 @@
+import { LOW_BATTERY_PCT } from '../tracking/lowBattery';
 import type { LocationFix, TrackingState, Vehicle } from '@/services/api/schema';
 import { getAgeMs } from '@/services/format';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/services/time/durations';
@@ -9,7 +10,6 @@ const EXPIRY_AGE_MS = DAY_MS;
 /** Trackers do not report their interval, and most report at least once a minute while moving. */
 const VEHICLE_STALE_AGE_MS = 5 * MINUTE_MS;
 const APPROXIMATE_ACCURACY_M = 100;
-const LOW_BATTERY_PCT = 15;
 
 function getFreshness(ageMs: number, staleAgeMs: number): Freshness {
   if (ageMs > EXPIRY_AGE_MS) return 'expired';

@@ -100,7 +100,7 @@ func buildServices(settings config.Config, dependencies core.Dependencies) (http
 	s.Fleet = fleet.NewService(dependencies, s.Integrations)
 	s.Incidents = incident.NewService(dependencies, s.Messaging, s.Webhooks)
 	s.HeartRate = heartrate.NewService(dependencies, s.Webhooks)
-	s.Auth = auth.NewService(dependencies, settings.JWTSecret, s.HeartRate.HandleSessionEnd)
+	s.Auth = auth.NewService(dependencies, settings.JWTSecret, s.HeartRate.HandleSessionEnd, s.Tracking.HandleSignOut)
 	s.Directory = directory.NewService(dependencies, s.Auth, s.Messaging, s.Incidents.HandleUsersChanged)
 	s.Messaging.SetHooks(messaging.Hooks{ListMediaByID: s.Media.ListMediaByID, OnIntegrationAck: s.Incidents.HandleDispatchAck})
 	s.Realtime = realtime.NewHub(dependencies, realtime.Options{

@@ -27,11 +27,13 @@ type Service struct {
 	core.Dependencies
 	secret       []byte
 	onSessionEnd SessionEndHook
+	onSignOut    SessionEndHook
 }
 
 // NewService returns the service. secret signs tokens and keys the stored form of codes.
-func NewService(dependencies core.Dependencies, secret string, onSessionEnd SessionEndHook) *Service {
-	s := &Service{Dependencies: dependencies, secret: []byte(secret), onSessionEnd: onSessionEnd}
+// onSessionEnd runs however a session ends, and onSignOut only when its user ends it.
+func NewService(dependencies core.Dependencies, secret string, onSessionEnd, onSignOut SessionEndHook) *Service {
+	s := &Service{Dependencies: dependencies, secret: []byte(secret), onSessionEnd: onSessionEnd, onSignOut: onSignOut}
 	s.Jobs.RegisterScan(CleanupScanName, cleanupInterval, s.deleteExpiredRows)
 	return s
 }

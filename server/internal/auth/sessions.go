@@ -49,6 +49,9 @@ func (s *Service) SignOut(ctx context.Context, caller core.Caller) error {
 			return fmt.Errorf("end session: %w", err)
 		}
 		tx.Emit(eventlog.SessionEnded, caller.SessionID, eventlog.Audience{})
+		if err := s.onSignOut(ctx, tx, caller.UserID); err != nil {
+			return err
+		}
 		return s.onSessionEnd(ctx, tx, caller.UserID)
 	})
 }

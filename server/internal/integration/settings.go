@@ -6,8 +6,7 @@ import (
 	"slices"
 	"strings"
 	"time"
-	// Embeds the time zone database, which a container image or Windows host may lack.
-	_ "time/tzdata"
+	_ "time/tzdata" // A container image or Windows host may lack the time zone database.
 
 	"readback/api"
 	"readback/internal/problem"

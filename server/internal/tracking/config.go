@@ -45,14 +45,35 @@ func (s *Service) UpdateOwnConfig(ctx context.Context, caller core.Caller, reque
 		if config.Enabled == request.Enabled && config.IntervalSec == request.IntervalSec {
 			return nil
 		}
-		config.Enabled, config.IntervalSec = request.Enabled, request.IntervalSec
-		config.UpdatedBy, config.UpdatedAt = caller.UserID, tx.Now
-		config.Version++
-		// A phone applies its own change before it sends it.
-		config.AppliedVersion = config.Version
-		return saveConfig(ctx, tx, config, current.ConsoleVersion)
+		config, err = saveOwnChange(ctx, tx, current, request.Enabled, request.IntervalSec)
+		return err
 	})
 	return config, err
+}
+
+// HandleSignOut turns tracking off when a user signs out of their last phone, so that the roster shows
+// someone who is off duty as off and not as stale. A console lock keeps its setting.
+func (s *Service) HandleSignOut(ctx context.Context, tx *eventlog.Tx, userID uuid.UUID) error {
+	isSignedIn, err := tx.HasLiveSession(ctx, store.HasLiveSessionParams{UserID: userID, Now: tx.Now})
+	if err != nil || isSignedIn {
+		return err
+	}
+	current, err := getState(ctx, tx.Queries, tx.AgencyID, userID)
+	if err != nil || !current.Enabled || current.LockedByConsole {
+		return err
+	}
+	_, err = saveOwnChange(ctx, tx, current, false, api.IntervalSec(current.IntervalSec))
+	return err
+}
+
+func saveOwnChange(ctx context.Context, tx *eventlog.Tx, current store.TrackingState, enabled bool, intervalSec api.IntervalSec) (api.TrackingConfig, error) {
+	config := toConfig(current)
+	config.Enabled, config.IntervalSec = enabled, intervalSec
+	config.UpdatedBy, config.UpdatedAt = config.UserID, tx.Now
+	config.Version++
+	// A phone applies its own change before the server hears of it.
+	config.AppliedVersion = config.Version
+	return config, saveConfig(ctx, tx, config, current.ConsoleVersion)
 }
 
 func checkConsoleOverride(current store.TrackingState, baseVersion *int64) error {

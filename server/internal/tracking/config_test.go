@@ -158,3 +158,31 @@ func TestConsoleCannotReachAnotherAgency(t *testing.T) {
 		outsider.Get(getConsolePath(f.responder.ID, resource)).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 	}
 }
+
+func TestSignOutTurnsTrackingOff(t *testing.T) {
+	f := setUp(t)
+	f.setFromPhone(30, 0).RequireStatus(http.StatusOK)
+
+	f.responder.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	assert.False(t, f.getConsoleConfig().Enabled)
+}
+
+func TestSignOutOnASecondPhoneKeepsTrackingOn(t *testing.T) {
+	f := setUp(t)
+	f.setFromPhone(30, 0).RequireStatus(http.StatusOK)
+
+	f.responder.SignInAgain(f.server).Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	assert.True(t, f.getConsoleConfig().Enabled)
+}
+
+func TestSignOutKeepsTrackingThatTheConsoleLockedOn(t *testing.T) {
+	f := setUp(t)
+	lock := api.ConsoleTrackingConfigRequest{Enabled: true, IntervalSec: 30, LockedByConsole: true}
+	f.commander.Put(getConsolePath(f.responder.ID, "tracking-config"), lock).RequireStatus(http.StatusOK)
+
+	f.responder.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	assert.True(t, f.getConsoleConfig().Enabled)
+}

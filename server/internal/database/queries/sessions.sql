@@ -29,3 +29,6 @@ RETURNING id;
 -- Ended and expired sessions are included: their phones still hold data.
 -- name: RevokeUserSessions :exec
 UPDATE sessions SET is_revoked = true, ended_at = coalesce(ended_at, @now::timestamptz) WHERE user_id = @user_id;
+
+-- name: HasLiveSession :one
+SELECT EXISTS (SELECT FROM sessions WHERE user_id = @user_id AND ended_at IS NULL AND expires_at > @now);
