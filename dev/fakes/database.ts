@@ -2,7 +2,6 @@ import type { DatabaseDriver, SqlConnection, SqlValue } from '@/platform/databas
 import type { Database } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-
 /** Real SQLite in memory. The content survives `close`, as a file does. */
 export interface FakeDatabaseDriver extends DatabaseDriver {
   /** The database file's bytes, or null when there is none. Ends any open transaction. */

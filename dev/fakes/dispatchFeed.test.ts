@@ -1,7 +1,8 @@
 import { groupIncidents } from '@/services/incidents/grouping';
 
-import { createFakeDispatchFeed } from './dispatchFeed';
 import { INCIDENT_ID } from '../testing/mapFixtures';
+
+import { createFakeDispatchFeed } from './dispatchFeed';
 
 const NOW_MS = Date.parse('2027-03-01T10:00:00Z');
 

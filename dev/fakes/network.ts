@@ -1,4 +1,3 @@
-
 import { createListeners } from '@/platform/listeners';
 import type { Network } from '@/platform/network';
 import { AxiosError } from 'axios';

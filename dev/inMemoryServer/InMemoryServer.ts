@@ -15,6 +15,8 @@ import { DAY_MS } from '@/services/time/durations';
 import type { AxiosAdapter } from 'axios';
 import { randomInt, randomUUID } from 'node:crypto';
 
+import type { Transport } from '../fakes/network';
+
 import { assertValidRequest, assertValidResponse } from './contract';
 import { EventLog } from './EventLog';
 import {
@@ -26,7 +28,6 @@ import {
 } from './http';
 import { MessagingState } from './MessagingState';
 import { addDefaultRoutes } from './routes';
-import type { Transport } from '../fakes/network';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const LICENSE_CLOSE_CODE = 4403;

@@ -11,9 +11,10 @@ import type {
   User,
 } from '@/services/api/schema';
 
+import { EMAILS, HARBOR_AGENCY, type Person } from '../seed/agency';
+
 import type { DevServer } from './startDevServer';
 import { waitUntil } from './waitUntil';
-import { EMAILS, HARBOR_AGENCY, type Person } from '../seed/agency';
 
 type HttpMethod = 'GET' | 'POST' | 'PUT';
 

@@ -1,7 +1,8 @@
 import type { Conversation, EventPage, Message, Snapshot } from '@/services/api/schema';
 
-import { repeatTask } from './repeatTask';
 import type { ApiUser } from '../server/apiUser';
+
+import { repeatTask } from './repeatTask';
 
 const REPLIES = ['Copy', 'Copy, on my way', 'Understood', 'Copy, standing by'];
 

@@ -1,10 +1,11 @@
 import type { IncidentList } from '@/services/api/schema';
 
-import { repeatTask } from './repeatTask';
 import { HARBOR_AGENCY, createIntegration } from '../seed/agency';
 import { offsetFromScene } from '../seed/scene';
 import { callApi, type ApiUser } from '../server/apiUser';
 import type { DevServer } from '../server/startDevServer';
+
+import { repeatTask } from './repeatTask';
 
 const VEHICLE_ID = 'engine-7';
 const VEHICLE_INTERVAL_MS = 5_000;

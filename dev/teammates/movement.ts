@@ -1,6 +1,7 @@
-import { repeatTask } from './repeatTask';
 import { offsetFromScene } from '../seed/scene';
 import type { ApiUser } from '../server/apiUser';
+
+import { repeatTask } from './repeatTask';
 
 const INTERVAL_SEC = 15;
 const WALK_RADIUS_M = 35;

@@ -1,9 +1,10 @@
-import { seedMessages, startReplying } from './conversation';
-import { dispatchCalls, startDriving } from './dispatch';
-import { reportStaleFix, startWalking } from './movement';
 import type { Person } from '../seed/agency';
 import { ApiUser } from '../server/apiUser';
 import type { DevServer } from '../server/startDevServer';
+
+import { seedMessages, startReplying } from './conversation';
+import { dispatchCalls, startDriving } from './dispatch';
+import { reportStaleFix, startWalking } from './movement';
 
 /**
  * Plays the HARBOR agency through the public API, so that one person can try the app as Alex

@@ -3,10 +3,11 @@ import type { MediaItem, MediaMetadata, ProblemCode, User } from '@/services/api
 import { SECOND_MS } from '@/services/time/durations';
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+import { createJsonResponse, createProblemResponse } from '../inMemoryServer/http';
+
 import { stubImageDecoding, THUMBNAIL_BYTES } from './mediaFixtures';
 import type { TestAgency } from './TestAgency';
 import type { TestPhone } from './TestPhone';
-import { createJsonResponse, createProblemResponse } from '../inMemoryServer/http';
 
 /** React Native's type of FormData, which hides Node's, has no `get`. */
 async function parseMultipart(

@@ -1,10 +1,11 @@
 import type { LocationReading } from '@/platform/location';
 import type { Fix, FixBatchRequest, TrackingConfig, User } from '@/services/api/schema';
 
-import type { TestAgency } from './TestAgency';
-import type { TestPhone } from './TestPhone';
 import { createJsonResponse } from '../inMemoryServer/http';
 import { createDefaultTrackingConfig } from '../inMemoryServer/routes';
+
+import type { TestAgency } from './TestAgency';
+import type { TestPhone } from './TestPhone';
 
 /** Turns tracking on, at 15 s, for the phones that sign in afterwards, and stores their fixes. */
 export class FakeTrackingServer {

@@ -1,8 +1,9 @@
 import type { User } from '@/services/api/schema';
 
-import { TestPhone, type TestPhoneOptions } from './TestPhone';
 import { createFakeClock, type FakeClock } from '../fakes/clock';
 import { InMemoryServer } from '../inMemoryServer/InMemoryServer';
+
+import { TestPhone, type TestPhoneOptions } from './TestPhone';
 
 /** An in-memory server with two responders in one team channel, and phones on its manual clock. */
 export class TestAgency {

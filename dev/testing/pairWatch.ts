@@ -3,6 +3,7 @@ import type { WatchDeviceRequest } from '@/services/api/schema';
 
 import { flushPromises } from '../fakes/clock';
 import { createJsonResponse } from '../inMemoryServer/http';
+
 import type { TestAgency } from './TestAgency';
 import type { TestPhone } from './TestPhone';
 

@@ -4,11 +4,11 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-
-import type { TestPhone } from './TestPhone';
 import { flushPromises } from '../fakes/clock';
 import { fakeMapViews } from '../fakes/map';
 import { fakeMediaViews } from '../fakes/media/views';
+
+import type { TestPhone } from './TestPhone';
 
 /** Runs `change`, then lets the services, the queries and React finish reacting to it. */
 export function applyChange(change: () => unknown): Promise<void> {

@@ -1,6 +1,7 @@
 import { AppState as NativeAppState } from 'react-native';
 
 import type { AppState } from '../appState';
+
 import { createUnsubscribe } from './subscriptions';
 
 /** iOS reports `inactive` during a system dialog, and at a launch into the background. */

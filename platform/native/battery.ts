@@ -2,6 +2,7 @@ import * as ExpoBattery from 'expo-battery';
 
 import type { Battery, BatteryStatus } from '../battery';
 import type { CrashReporter } from '../crashReporter';
+
 import { createUnsubscribe } from './subscriptions';
 
 const POLL_INTERVAL_MS = 60_000;

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { CrashReporter } from '../crashReporter';
+
 import { filterCrashEvent } from './crashEventFilter';
 
 function startSentry(dsn: string): void {

@@ -1,4 +1,5 @@
 import type { Platform } from '..';
+
 import { createAppState } from './appState';
 import { createBackgroundConnection } from './backgroundConnection';
 import { createBattery } from './battery';

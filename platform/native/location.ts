@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 import type { CrashReporter } from '../crashReporter';
 import type { LocationReading, LocationReadingsHandler, LocationSource } from '../location';
 import type { Unsubscribe } from '../subscription';
+
 import { getLocationPermission } from './locationPermission';
 import { convertLocation } from './locationReadings';
 

@@ -2,6 +2,7 @@ import { getAlertsModule } from '@/modules/readback';
 
 import type { CrashReporter } from '../crashReporter';
 import type { NotificationAck, Notifier } from '../notifications';
+
 import { parseQueuedRecords } from './queuedRecords';
 import { createUnsubscribe } from './subscriptions';
 

@@ -4,6 +4,7 @@ import { getWatchLinkModule } from '@/modules/readback';
 
 import type { CrashReporter } from '../crashReporter';
 import type { WatchEvent, WatchLink } from '../watchLink';
+
 import { parseQueuedRecords } from './queuedRecords';
 import { createUnsubscribe } from './subscriptions';
 

@@ -1,6 +1,13 @@
 import type { NotificationAck } from '@/platform/notifications';
 
 import type { ServiceContext } from '../context';
+import { NativeInbox } from '../device/NativeInbox';
+import type { MessagingService } from '../messaging/MessagingService';
+import { CONVERSATIONS_TOPIC } from '../messaging/topics';
+import { SerialTask } from '../support/SerialTask';
+import { Timer } from '../time/Timer';
+import type { WatchService } from '../watch/WatchService';
+
 import { AckReminders } from './AckReminders';
 import {
   createMessageNotification,
@@ -11,12 +18,6 @@ import {
   TEST_NOTIFICATION,
 } from './notificationContent';
 import type { PushedMessage, PushGateway } from './pushGateway';
-import { NativeInbox } from '../device/NativeInbox';
-import type { MessagingService } from '../messaging/MessagingService';
-import { CONVERSATIONS_TOPIC } from '../messaging/topics';
-import { SerialTask } from '../support/SerialTask';
-import { Timer } from '../time/Timer';
-import type { WatchService } from '../watch/WatchService';
 
 /** More messages than this at once make one summary, not a notification each. */
 const MAX_SEPARATE_NOTIFICATION_COUNT = 3;

@@ -1,9 +1,10 @@
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { ServiceContext } from '../context';
-import type { PushEvent, PushGateway } from './pushGateway';
 import type { MessagingService } from '../messaging/MessagingService';
 import { Listeners } from '../support/Listeners';
+
+import type { PushEvent, PushGateway } from './pushGateway';
 
 /** Reports what the server's WebSocket, or the catch-up that follows a gap, has delivered. */
 export class SocketPushGateway implements PushGateway {

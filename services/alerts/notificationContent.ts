@@ -1,6 +1,7 @@
 import type { LocalNotification } from '@/platform/notifications';
 
 import { formatCount } from '../format';
+
 import type { PushedMessage } from './pushGateway';
 
 export const SUMMARY_NOTIFICATION_ID = 'summary';

@@ -3,6 +3,13 @@ import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse 
 import type { Platform } from '@/platform';
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { SessionEndedError } from '../session/SessionEndedError';
+import { type Listener, Listeners } from '../support/Listeners';
+import { runWithStallTimeout } from '../support/stallTimeout';
+import type { TaskRunner } from '../support/TaskRunner';
+import { MINUTE_MS, SECOND_MS } from '../time/durations';
+import type { ServerClock } from '../time/ServerClock';
+
 import { ApiError } from './ApiError';
 import type {
   CommonOptions,
@@ -12,12 +19,6 @@ import type {
   ResponseBody,
 } from './operationTypes';
 import type { paths, Problem } from './schema';
-import { SessionEndedError } from '../session/SessionEndedError';
-import { type Listener, Listeners } from '../support/Listeners';
-import { runWithStallTimeout } from '../support/stallTimeout';
-import type { TaskRunner } from '../support/TaskRunner';
-import { MINUTE_MS, SECOND_MS } from '../time/durations';
-import type { ServerClock } from '../time/ServerClock';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** Enforced by the HTTP stack, so it also ends a GET while JavaScript timers are stopped. */

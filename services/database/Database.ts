@@ -3,13 +3,14 @@ import { Mutex } from 'async-mutex';
 import type { DatabaseDriver, SqlConnection, SqlValue } from '@/platform/database';
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { SessionEndedError } from '../session/SessionEndedError';
+import { type Listener, Listeners } from '../support/Listeners';
+import type { TaskRunner } from '../support/TaskRunner';
+
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
 import { SqlReader } from './SqlReader';
 import { Transaction } from './Transaction';
-import { SessionEndedError } from '../session/SessionEndedError';
-import { type Listener, Listeners } from '../support/Listeners';
-import type { TaskRunner } from '../support/TaskRunner';
 
 /**
  * The signed-in user's database: one connection behind a mutex. A call is bound to the connection

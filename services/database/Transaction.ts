@@ -1,7 +1,8 @@
 import type { SqlConnection, SqlValue } from '@/platform/database';
 
-import { SqlReader } from './SqlReader';
 import { splitIntoChunks } from '../support/splitIntoChunks';
+
+import { SqlReader } from './SqlReader';
 
 /** SQLite allows 32,766 parameters in one statement. */
 const MAX_PARAMETER_COUNT = 30_000;

@@ -1,3 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
+
 import {
   formatAge,
   formatCompactAge,
@@ -7,7 +9,6 @@ import {
   getShortName,
   matchesSearch,
 } from '.';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 
 const NOW_MS = new Date(2027, 0, 11, 0, 30).getTime();
 

@@ -1,5 +1,9 @@
 import type { HrAlertRequest, HrSample } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+import type { QueueWriter } from '../queue/QueueWriter';
+import { MINUTE_MS } from '../time/durations';
+
 import {
   createDetectorState,
   type Detection,
@@ -9,9 +13,6 @@ import {
   type Sample,
 } from './detector';
 import type { HeartRateSettingsStore } from './HeartRateSettingsStore';
-import type { Transaction } from '../database/Transaction';
-import type { QueueWriter } from '../queue/QueueWriter';
-import { MINUTE_MS } from '../time/durations';
 
 const DETECTOR_STATE_KEY = 'heartRate.detectorState';
 const BATCH_SIZE = 500;

@@ -2,6 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { HrAlertRequest, HrSettingsRequest } from '../api/schema';
 import type { ServiceContext } from '../context';
+import { Timer } from '../time/Timer';
+import type { WatchService } from '../watch/WatchService';
+
 import {
   createOwnNotification,
   OWN_ALERT_NOTIFICATION_ID,
@@ -15,8 +18,6 @@ import {
   HEART_RATE_SETTINGS_TOPIC,
   HeartRateSettingsStore,
 } from './HeartRateSettingsStore';
-import { Timer } from '../time/Timer';
-import type { WatchService } from '../watch/WatchService';
 
 export interface HeartRateState {
   /** False hides every heart rate control. */

@@ -1,8 +1,9 @@
 import type { HrAlert } from '../api/schema';
 import type { ServiceContext } from '../context';
-import { createCommandNotification, getCommandNotificationId } from './alertContent';
 import type { DirectoryService } from '../directory/DirectoryService';
 import type { WatchService } from '../watch/WatchService';
+
+import { createCommandNotification, getCommandNotificationId } from './alertContent';
 
 /** Notifies a commander's phone of other people's open alerts. Only commanders receive them. */
 export function notifyOfTeamAlerts(

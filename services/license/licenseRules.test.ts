@@ -1,6 +1,7 @@
-import { getLicenseStatus, getLicenseWarning } from './licenseRules';
 import type { License } from '../api/schema';
 import { DAY_MS } from '../time/durations';
+
+import { getLicenseStatus, getLicenseWarning } from './licenseRules';
 
 const license: License = {
   agencyId: 'a-17',

@@ -1,8 +1,9 @@
 import type { TemporaryFile, TemporaryFiles } from '@/platform/media';
 
+import type { Database } from '../database/Database';
+
 import { BYTES_PER_MB } from './limits';
 import type { MediaPart } from './types';
-import type { Database } from '../database/Database';
 
 /** One row and one transaction each, so that a video never keeps a message from being stored. */
 export const CHUNK_SIZE_BYTES = BYTES_PER_MB;

@@ -2,6 +2,7 @@ import type { LibraryItem, TemporaryFile } from '@/platform/media';
 
 import type { MediaType } from '../api/schema';
 import type { CoreContext } from '../context';
+
 import { PHOTO_LONG_SIDE_PX, requireAllowedSize } from './limits';
 import type { CaptureOrigin, MediaDraft } from './types';
 

@@ -6,11 +6,12 @@ import { REQUEST_TIMEOUT_MS } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
 import type { MediaItem } from '../api/schema';
 import type { CoreContext } from '../context';
+import { runWithStallTimeout } from '../support/stallTimeout';
+
 import { CHUNK_SIZE_BYTES, type ChunkStore } from './ChunkStore';
 import { markItemUsed, saveItems, selectItem } from './itemStore';
 import { toTransferResponse } from './transferResponse';
 import type { TransferOptions } from './types';
-import { runWithStallTimeout } from '../support/stallTimeout';
 
 /** A video player chooses its parser by the file's extension. */
 const EXTENSIONS: Record<string, string> = {

@@ -1,5 +1,10 @@
 import type { MediaItem, Snapshot } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+import type { MessagingService } from '../messaging/MessagingService';
+import { SerialTask } from '../support/SerialTask';
+import { DAY_MS } from '../time/durations';
+
 import { ChunkStore } from './ChunkStore';
 import { DraftService } from './DraftService';
 import {
@@ -14,10 +19,6 @@ import { CACHE_LIMIT_BYTES } from './limits';
 import { MediaDownloader } from './MediaDownloader';
 import type { MediaPin } from './types';
 import { UploadService } from './UploadService';
-import type { Transaction } from '../database/Transaction';
-import type { MessagingService } from '../messaging/MessagingService';
-import { SerialTask } from '../support/SerialTask';
-import { DAY_MS } from '../time/durations';
 
 const PIN_LIFETIME_MS = DAY_MS;
 /** True from joining a conversation until the pins that it already had are fetched. */

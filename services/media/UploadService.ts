@@ -3,6 +3,11 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import type { MediaItem, MediaMetadata } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+import type { MessagingService } from '../messaging/MessagingService';
+import type { QueueWriter } from '../queue/QueueWriter';
+import { Listeners } from '../support/Listeners';
+
 import type { ChunkStore } from './ChunkStore';
 import { deleteItem, insertUnsentItem, markItemSent, saveItems, selectItem } from './itemStore';
 import { MAX_CAPTION_LENGTH, requireAllowedSize, THUMBNAIL_LONG_SIDE_PX } from './limits';
@@ -14,10 +19,6 @@ import {
   type UploadView,
 } from './types';
 import { uploadItem } from './uploadItem';
-import type { Transaction } from '../database/Transaction';
-import type { MessagingService } from '../messaging/MessagingService';
-import type { QueueWriter } from '../queue/QueueWriter';
-import { Listeners } from '../support/Listeners';
 
 const UPLOAD_KIND = 'mediaUpload';
 

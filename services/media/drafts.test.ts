@@ -1,9 +1,10 @@
 import { FakeMediaServer } from '@/dev/testing/FakeMediaServer';
 import { TestAgency } from '@/dev/testing/TestAgency';
 
+import { SessionEndedError } from '../session/SessionEndedError';
+
 import { BYTES_PER_MB } from './limits';
 import { describeMediaError } from './mediaText';
-import { SessionEndedError } from '../session/SessionEndedError';
 
 let agency, phone, files;
 

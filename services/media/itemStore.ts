@@ -1,7 +1,8 @@
-import { MEDIA_TOPIC, type MediaPin } from './types';
 import type { MediaItem } from '../api/schema';
 import type { SqlReader } from '../database/SqlReader';
 import type { Transaction } from '../database/Transaction';
+
+import { MEDIA_TOPIC, type MediaPin } from './types';
 
 export function hasPosition(item: MediaItem): item is MediaPin {
   return item.lat !== null && item.lon !== null;

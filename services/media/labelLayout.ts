@@ -1,7 +1,8 @@
 import type { AnnotationPoint } from '@/services/api/schema';
 
-import type { Size } from './annotationShapes';
 import { estimateTextWidthEm } from '../support/textWidth';
+
+import type { Size } from './annotationShapes';
 
 const FONT_SIZE_RATIO = 0.046;
 const LINE_HEIGHT_EM = 1.3;

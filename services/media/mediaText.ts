@@ -1,6 +1,7 @@
-import { BYTES_PER_MB, MAX_SIZE_BYTES, MediaTooLargeError } from './limits';
 import type { MediaItem, MediaType } from '../api/schema';
 import type { FailureCode } from '../queue/types';
+
+import { BYTES_PER_MB, MAX_SIZE_BYTES, MediaTooLargeError } from './limits';
 
 export const MEDIA_TYPE_NAMES: Record<MediaType, string> = { photo: 'Photo', video: 'Video' };
 

@@ -1,6 +1,7 @@
-import type { CapturePosition } from './types';
 import type { LocationFix } from '../api/schema';
 import { MINUTE_MS } from '../time/durations';
+
+import type { CapturePosition } from './types';
 
 const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 

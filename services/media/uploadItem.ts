@@ -4,10 +4,11 @@ import { REQUEST_TIMEOUT_MS } from '../api/ApiClient';
 import { hasErrorCode } from '../api/ApiError';
 import type { MediaItem, MediaMetadata } from '../api/schema';
 import type { CoreContext } from '../context';
+import { runWithStallTimeout } from '../support/stallTimeout';
+
 import type { ChunkStore } from './ChunkStore';
 import { toTransferResponse } from './transferResponse';
 import type { TransferOptions } from './types';
-import { runWithStallTimeout } from '../support/stallTimeout';
 
 /**
  * Applies from the first byte on. Progress counts bytes handed to the system's send buffer, which on

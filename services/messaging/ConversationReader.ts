@@ -1,12 +1,13 @@
 import type { User } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { SqlReader } from '../database/SqlReader';
+import type { DirectoryService } from '../directory/DirectoryService';
+
 import type { StoredConversation } from './conversationStore';
 import type { MessageReader } from './MessageReader';
 import { isConversationListed } from './messageRules';
 import { IS_AWAITING_ACK } from './messageViews';
 import type { ConversationView, Draft, MessageView } from './types';
-import type { SqlReader } from '../database/SqlReader';
-import type { DirectoryService } from '../directory/DirectoryService';
 
 const UNKNOWN_USER_TITLE = 'Unknown user';
 

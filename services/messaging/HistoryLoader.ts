@@ -1,13 +1,14 @@
 import { hasErrorCode } from '../api/ApiError';
 import type { ServiceContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+import { RetryingTask } from '../support/RetryingTask';
+
 import { isMemberOf, selectUnknownConversationIds, storeConversations } from './conversationStore';
 import { MESSAGE_PAGE_SIZE } from './MessageReader';
 import { storeMessages } from './messageStore';
 import type { Outbox } from './Outbox';
 import { advanceProgress } from './receiptStore';
 import type { VisibleConversation } from './VisibleConversation';
-import type { Transaction } from '../database/Transaction';
-import { RetryingTask } from '../support/RetryingTask';
 
 /** Fetches messages from before this phone began to follow a conversation. */
 export class HistoryLoader {

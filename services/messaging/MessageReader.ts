@@ -2,6 +2,9 @@ import type { SqlValue } from '@/platform/database';
 
 import type { Acknowledgement, Receipt } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { SqlReader } from '../database/SqlReader';
+import type { DirectoryService } from '../directory/DirectoryService';
+
 import {
   createQueuedMessageView,
   createStoredMessageView,
@@ -13,8 +16,6 @@ import {
 import type { Outbox } from './Outbox';
 import { selectReceipts } from './receiptStore';
 import type { AckDetails, MessagePage, MessageView, RecipientAckDetail } from './types';
-import type { SqlReader } from '../database/SqlReader';
-import type { DirectoryService } from '../directory/DirectoryService';
 
 export const MESSAGE_PAGE_SIZE = 50;
 

@@ -1,5 +1,8 @@
 import type { Acknowledgement, ConversationState, Message, Receipt, Snapshot } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+import type { EventOfType } from '../sync/EventApplier';
+
 import {
   clearServerState,
   hasUnknownConversation,
@@ -14,8 +17,6 @@ import { advanceProgress, storeReceipts } from './receiptStore';
 import type { ReceivedMessageNotifier } from './ReceivedMessageNotifier';
 import { CONVERSATIONS_TOPIC } from './topics';
 import type { VisibleConversation } from './VisibleConversation';
-import type { Transaction } from '../database/Transaction';
-import type { EventOfType } from '../sync/EventApplier';
 
 const EVENT_TYPES = [
   'message.created',

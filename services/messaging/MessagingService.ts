@@ -2,6 +2,11 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import type { AckSource } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { SqlReader } from '../database/SqlReader';
+import type { Transaction } from '../database/Transaction';
+import type { DirectoryService } from '../directory/DirectoryService';
+import type { Listener } from '../support/Listeners';
+
 import { ConversationReader } from './ConversationReader';
 import { selectDraft, storeConversations, storeDraft } from './conversationStore';
 import { HistoryLoader } from './HistoryLoader';
@@ -21,10 +26,6 @@ import type {
   ReceivedMessages,
 } from './types';
 import { VisibleConversation } from './VisibleConversation';
-import type { SqlReader } from '../database/SqlReader';
-import type { Transaction } from '../database/Transaction';
-import type { DirectoryService } from '../directory/DirectoryService';
-import type { Listener } from '../support/Listeners';
 
 /**
  * Conversations, messages and acknowledgements. Only `loadHistory` and `openDirectConversation` wait

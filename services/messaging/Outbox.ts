@@ -1,10 +1,11 @@
 import type { Acknowledgement, AckRequest, Message, MessageRequest } from '../api/schema';
 import type { ServiceContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+import type { QueueWriter } from '../queue/QueueWriter';
+
 import { deleteFormerConversations, isMemberOf } from './conversationStore';
 import { storeAcks, storeMessages } from './messageStore';
 import { getTopicsOfMessage } from './topics';
-import type { Transaction } from '../database/Transaction';
-import type { QueueWriter } from '../queue/QueueWriter';
 
 export const MESSAGE_KIND = 'message';
 export const ACK_KIND = 'ack';

@@ -1,8 +1,9 @@
 import type { ServiceContext } from '../context';
-import { selectUnreportedProgress, storeReceipts } from './receiptStore';
-import { CONVERSATIONS_TOPIC } from './topics';
 import { RetryingTask } from '../support/RetryingTask';
 import { SECOND_MS } from '../time/durations';
+
+import { selectUnreportedProgress, storeReceipts } from './receiptStore';
+import { CONVERSATIONS_TOPIC } from './topics';
 
 const MIN_REPORT_INTERVAL_MS = SECOND_MS;
 

@@ -1,9 +1,10 @@
 import type { Message } from '../api/schema';
 import type { ServiceContext } from '../context';
-import { IS_AWAITING_ACK } from './messageViews';
-import type { ReceivedMessages } from './types';
 import type { Transaction } from '../database/Transaction';
 import { Listeners } from '../support/Listeners';
+
+import { IS_AWAITING_ACK } from './messageViews';
+import type { ReceivedMessages } from './types';
 
 /** Collects new messages across transactions, and reports them once synchronization has settled. */
 export class ReceivedMessageNotifier {

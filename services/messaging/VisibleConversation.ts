@@ -1,8 +1,9 @@
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { ServiceContext } from '../context';
-import { markConversationRead } from './receiptStore';
 import type { Transaction } from '../database/Transaction';
+
+import { markConversationRead } from './receiptStore';
 
 /** Tracks the conversation that is on screen, and keeps it marked as read. */
 export class VisibleConversation {

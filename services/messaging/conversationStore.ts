@@ -1,9 +1,10 @@
-import { storeReceipts } from './receiptStore';
-import { CONVERSATIONS_TOPIC, getMessagesTopic } from './topics';
-import type { Draft } from './types';
 import type { Conversation, ConversationState } from '../api/schema';
 import type { SqlReader } from '../database/SqlReader';
 import type { Transaction } from '../database/Transaction';
+
+import { storeReceipts } from './receiptStore';
+import { CONVERSATIONS_TOPIC, getMessagesTopic } from './topics';
+import type { Draft } from './types';
 
 /** What the `json` column of `conversations` holds. */
 export type StoredConversation = Pick<

@@ -1,5 +1,6 @@
-import type { ConversationView } from './types';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
+
+import type { ConversationView } from './types';
 
 export const MAX_MESSAGE_LENGTH = 2_000;
 const DELAY_THRESHOLD_MS = 2 * MINUTE_MS;

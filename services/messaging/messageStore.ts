@@ -1,6 +1,7 @@
-import { getTopicsOfMessage } from './topics';
 import type { Acknowledgement, Message } from '../api/schema';
 import type { Transaction } from '../database/Transaction';
+
+import { getTopicsOfMessage } from './topics';
 
 /** What the `json` column of `messages` holds. The omitted fields change and are stored apart. */
 export type StoredMessage = Omit<Message, 'acks' | 'deliveryState'>;

@@ -1,9 +1,10 @@
+import type { Acknowledgement, MessageRequest, User } from '../api/schema';
+import type { QueueItem } from '../queue/types';
+
 import { isMessageDelayed } from './messageRules';
 import type { StoredMessage } from './messageStore';
 import { ACK_KIND, type QueuedAck } from './Outbox';
 import type { MessageView, OwnAck } from './types';
-import type { Acknowledgement, MessageRequest, User } from '../api/schema';
-import type { QueueItem } from '../queue/types';
 
 /** True for a row `m` of `messages` that the user has not acknowledged, not even in the queue. */
 export const IS_AWAITING_ACK = `m.expects_ack

@@ -1,7 +1,8 @@
-import { CONVERSATIONS_TOPIC, getMessagesTopic } from './topics';
 import type { Receipt, ReceiptReport } from '../api/schema';
 import type { SqlReader } from '../database/SqlReader';
 import type { Transaction } from '../database/Transaction';
+
+import { CONVERSATIONS_TOPIC, getMessagesTopic } from './topics';
 
 const MAX_REPORT_COUNT = 500;
 

@@ -2,10 +2,11 @@ import { flushPromises } from '@/dev/fakes/clock';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
-import { getMessagesTopic } from './topics';
-import type { ConversationView } from './types';
 import type { Message } from '../api/schema';
 import { DAY_MS } from '../time/durations';
+
+import { getMessagesTopic } from './topics';
+import type { ConversationView } from './types';
 
 let agency: TestAgency;
 let phone: TestPhone;

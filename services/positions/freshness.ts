@@ -1,7 +1,8 @@
-import { LOW_BATTERY_PCT } from '../tracking/lowBattery';
 import type { LocationFix, TrackingState, Vehicle } from '@/services/api/schema';
 import { getAgeMs } from '@/services/format';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/services/time/durations';
+
+import { LOW_BATTERY_PCT } from '../tracking/lowBattery';
 
 export type Freshness = 'fresh' | 'stale' | 'expired';
 export type TrackingStatus = 'on' | 'stale' | 'off';

@@ -3,12 +3,13 @@ import { createProblemResponse } from '@/dev/inMemoryServer/http';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
-import { QueueService } from './QueueService';
-import type { QueueWriter } from './QueueWriter';
-import type { BatchKind } from './types';
 import { REQUEST_TIMEOUT_MS } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
 import { MINUTE_MS } from '../time/durations';
+
+import { QueueService } from './QueueService';
+import type { QueueWriter } from './QueueWriter';
+import type { BatchKind } from './types';
 
 let agency: TestAgency;
 let phone: TestPhone;

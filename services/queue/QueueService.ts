@@ -1,6 +1,10 @@
 import type { SqlValue } from '@/platform/database';
 
 import type { CoreContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+import type { SessionService } from '../session/SessionService';
+import type { SyncService } from '../sync/SyncService';
+
 import {
   type AnyKind,
   countUnsentItems,
@@ -12,9 +16,6 @@ import {
 import { QueueWorker } from './QueueWorker';
 import { QueueWriter } from './QueueWriter';
 import type { BatchKind, ItemKind, QueueItem, QueueName, UnsentCounts } from './types';
-import type { Transaction } from '../database/Transaction';
-import type { SessionService } from '../session/SessionService';
-import type { SyncService } from '../sync/SyncService';
 
 /** Independent, durable first-in, first-out queues. They send only while the session is active. */
 export class QueueService {

@@ -1,5 +1,10 @@
 import { ApiError } from '../api/ApiError';
 import type { CoreContext } from '../context';
+import { SessionEndedError } from '../session/SessionEndedError';
+import { getRetryDelayMs } from '../support/backoff';
+import { SerialTask } from '../support/SerialTask';
+import { Timer } from '../time/Timer';
+
 import { BatchSizeLimit } from './BatchSizeLimit';
 import {
   type AnyKind,
@@ -9,10 +14,6 @@ import {
   updateItemFailure,
 } from './queueStore';
 import type { QueueName } from './types';
-import { SessionEndedError } from '../session/SessionEndedError';
-import { getRetryDelayMs } from '../support/backoff';
-import { SerialTask } from '../support/SerialTask';
-import { Timer } from '../time/Timer';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 

@@ -1,8 +1,9 @@
+import type { SqlReader } from '../database/SqlReader';
+import type { Transaction } from '../database/Transaction';
+
 import { type AnyKind, deleteItems, markItemsChanged, selectItems } from './queueStore';
 import type { QueueWorker } from './QueueWorker';
 import type { QueueItem } from './types';
-import type { SqlReader } from '../database/SqlReader';
-import type { Transaction } from '../database/Transaction';
 
 /** Adds, lists and removes the items of one kind, inside the caller's transaction. */
 export class QueueWriter<Payload> {

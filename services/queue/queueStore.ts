@@ -1,5 +1,8 @@
 import type { SqlValue } from '@/platform/database';
 
+import type { SqlReader } from '../database/SqlReader';
+import type { Transaction } from '../database/Transaction';
+
 import {
   type BatchKind,
   type FailureCode,
@@ -8,8 +11,6 @@ import {
   QUEUES_TOPIC,
   type UnsentCounts,
 } from './types';
-import type { SqlReader } from '../database/SqlReader';
-import type { Transaction } from '../database/Transaction';
 
 export interface StoredItem<Payload = unknown> extends QueueItem<Payload> {
   position: number;

@@ -1,4 +1,5 @@
 import type { CoreContext } from '../context';
+
 import type { PauseReason, SessionLifecycle } from './types';
 
 export const SESSION_NOTIFICATION_ID = 'session';

@@ -4,18 +4,19 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { LifecycleRunner } from './LifecycleRunner';
-import { PendingRevocations } from './PendingRevocations';
 import type { ApiError } from '../api/ApiError';
 import type { Session, User } from '../api/schema';
 import type { CoreContext } from '../context';
-import { SessionEndedError } from './SessionEndedError';
-import { SessionStorage } from './SessionStorage';
-import type { Account, SessionLifecycle, SessionState } from './types';
 import type { Transaction } from '../database/Transaction';
 import { isLicenseValid } from '../license/licenseRules';
 import { countUnsentItems } from '../queue/queueStore';
 import { type Listener, Listeners } from '../support/Listeners';
+
+import { LifecycleRunner } from './LifecycleRunner';
+import { PendingRevocations } from './PendingRevocations';
+import { SessionEndedError } from './SessionEndedError';
+import { SessionStorage } from './SessionStorage';
+import type { Account, SessionLifecycle, SessionState } from './types';
 
 /** Decides whether the app may work, and for whom. Its transitions run one at a time. */
 export class SessionService {

@@ -1,8 +1,9 @@
 import type { CoreContext } from '../context';
+import type { Transaction } from '../database/Transaction';
+
 import { CredentialStore } from './CredentialStore';
 import { SessionEndedError } from './SessionEndedError';
 import type { Account } from './types';
-import type { Transaction } from '../database/Transaction';
 
 const ACCOUNT_KEY = 'session.account';
 

@@ -4,9 +4,10 @@ import { createReadings, FakeTrackingServer } from '@/dev/testing/FakeTrackingSe
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
+import { MINUTE_MS } from '../time/durations';
+
 import { SESSION_NOTIFICATION_ID } from './LifecycleRunner';
 import { SessionEndedError } from './SessionEndedError';
-import { MINUTE_MS } from '../time/durations';
 
 const DRAFT = { body: 'Private draft', ackRequired: false };
 

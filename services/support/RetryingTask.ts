@@ -1,7 +1,8 @@
 import type { ServiceContext } from '../context';
+import { Timer } from '../time/Timer';
+
 import { getRetryDelayMs } from './backoff';
 import { SerialTask } from './SerialTask';
-import { Timer } from '../time/Timer';
 
 /**
  * Background work that runs on request and on each connection while the session is active. It never

@@ -2,8 +2,9 @@ import { flushPromises } from '@/dev/fakes/clock';
 import { TestAgency } from '@/dev/testing/TestAgency';
 import type { TestPhone } from '@/dev/testing/TestPhone';
 
-import { HEARTBEAT_TIMEOUT_MS } from './FrameReader';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
+
+import { HEARTBEAT_TIMEOUT_MS } from './FrameReader';
 
 let agency: TestAgency;
 let phone: TestPhone;

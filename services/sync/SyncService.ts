@@ -2,6 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { ApiError, hasErrorCode } from '../api/ApiError';
+import type { Event, Frame, PositionsFrame } from '../api/schema';
+import type { CoreContext } from '../context';
+import type { SessionService } from '../session/SessionService';
+import { getRetryDelayMs } from '../support/backoff';
+import { type Listener, Listeners } from '../support/Listeners';
+import { Timer } from '../time/Timer';
+
 import {
   EventApplier,
   type EventHandler,
@@ -10,13 +18,6 @@ import {
   type SnapshotHandler,
 } from './EventApplier';
 import { FrameReader } from './FrameReader';
-import { ApiError, hasErrorCode } from '../api/ApiError';
-import type { Event, Frame, PositionsFrame } from '../api/schema';
-import type { CoreContext } from '../context';
-import type { SessionService } from '../session/SessionService';
-import { getRetryDelayMs } from '../support/backoff';
-import { type Listener, Listeners } from '../support/Listeners';
-import { Timer } from '../time/Timer';
 
 export interface ConnectionState {
   /** `connecting` is only the first attempt. The status stays `offline` during retries. */

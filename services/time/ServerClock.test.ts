@@ -1,8 +1,9 @@
 import { createFakeClock, type FakeClock } from '@/dev/fakes/clock';
 
+import type { SqlReader } from '../database/SqlReader';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { ServerClock } from './ServerClock';
-import type { SqlReader } from '../database/SqlReader';
 
 let deviceClock: FakeClock;
 let clock: ServerClock;

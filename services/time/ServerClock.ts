@@ -1,8 +1,9 @@
 import type { DeviceClock } from '@/platform/clock';
 
-import { DAY_MS, HOUR_MS, SECOND_MS } from './durations';
 import type { Database } from '../database/Database';
 import type { SqlReader } from '../database/SqlReader';
+
+import { DAY_MS, HOUR_MS, SECOND_MS } from './durations';
 
 const STORAGE_KEY = 'clock';
 /** Differences up to this size are rounding or latency, not a change of the clock. */

@@ -2,11 +2,12 @@ import type { LocationReading } from '@/platform/location';
 
 import type { Fix, FixBatchResult } from '../api/schema';
 import type { ServiceContext } from '../context';
-import { selectReadings } from './fixSelection';
-import type { TrackingConfigStore } from './TrackingConfigStore';
 import type { DeviceStatusService } from '../device/DeviceStatusService';
 import type { QueueWriter } from '../queue/QueueWriter';
 import { SECOND_MS } from '../time/durations';
+
+import { selectReadings } from './fixSelection';
+import type { TrackingConfigStore } from './TrackingConfigStore';
 
 export const FIXES_TOPIC = 'fixes';
 const BATCH_SIZE = 500;

@@ -4,6 +4,7 @@ import type { IntervalSec } from '../api/schema';
 import type { ServiceContext } from '../context';
 import type { DeviceStatusService } from '../device/DeviceStatusService';
 import { formatInterval } from '../format';
+
 import { getSuggestedIntervalSec, isBatteryLow } from './lowBattery';
 import type { TrackingService } from './TrackingService';
 

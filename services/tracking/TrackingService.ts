@@ -3,6 +3,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Fix, IntervalSec } from '../api/schema';
 import type { ServiceContext } from '../context';
+import { hasLocationAccess, type DeviceStatusService } from '../device/DeviceStatusService';
+import type { PauseReason } from '../session/types';
+import { SerialTask } from '../support/SerialTask';
+
 import { FixRecorder } from './FixRecorder';
 import {
   DEFAULT_TRACKING_CONFIG,
@@ -10,9 +14,6 @@ import {
   TRACKING_CONFIG_TOPIC,
   TrackingConfigStore,
 } from './TrackingConfigStore';
-import { hasLocationAccess, type DeviceStatusService } from '../device/DeviceStatusService';
-import type { PauseReason } from '../session/types';
-import { SerialTask } from '../support/SerialTask';
 
 export const INTERVALS_SEC: readonly IntervalSec[] = [15, 30, 60, 300, 900];
 const NOTIFICATION_ID = 'trackingBlocked';

@@ -1,7 +1,8 @@
 import type { BatteryStatus } from '@/platform/battery';
 
-import type { EffectiveTrackingConfig } from './TrackingConfigStore';
 import type { IntervalSec } from '../api/schema';
+
+import type { EffectiveTrackingConfig } from './TrackingConfigStore';
 
 export const LOW_BATTERY_PCT = 15;
 

@@ -11,13 +11,14 @@ import type {
 
 import { getAlertText } from '../alerts/notificationContent';
 import type { ServiceContext } from '../context';
-import { WatchDeviceReporter } from './WatchDeviceReporter';
 import { NativeInbox } from '../device/NativeInbox';
 import type { Sample } from '../heartRate/detector';
 import type { MessagingService } from '../messaging/MessagingService';
 import { CONVERSATIONS_TOPIC } from '../messaging/topics';
 import type { MessageView } from '../messaging/types';
 import { SerialTask } from '../support/SerialTask';
+
+import { WatchDeviceReporter } from './WatchDeviceReporter';
 
 const SIGNED_OUT_STATE: WatchState = {
   isSignedIn: false,

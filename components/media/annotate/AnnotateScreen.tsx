@@ -23,6 +23,7 @@ import { MediaImage } from '../MediaImage';
 import { MediaScreen } from '../MediaScreen';
 import { PinTag } from '../PinTag';
 import { PlaybackBar } from '../PlaybackBar';
+
 import { ColorPicker } from './ColorPicker';
 import { DiscardDialog } from './DiscardDialog';
 import { DrawingSurface } from './DrawingSurface';

@@ -10,6 +10,7 @@ import type { MediaType } from '@/services/api/schema';
 
 import { MediaScreen } from '../MediaScreen';
 import { PinTag } from '../PinTag';
+
 import { CaptureNotice } from './CaptureNotice';
 import { RecordingTimer } from './RecordingTimer';
 import { ShutterButton } from './ShutterButton';

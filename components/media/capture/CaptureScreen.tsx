@@ -7,6 +7,7 @@ import { useCapturePermission } from '@/hooks/media/useCapturePermission';
 import { useGoBack } from '@/hooks/useGoBack';
 
 import { MediaScreen } from '../MediaScreen';
+
 import { CameraPanel } from './CameraPanel';
 import { CameraPermissionPage } from './CameraPermissionPage';
 

@@ -15,6 +15,7 @@ import { describeItem, formatFileSize } from '@/services/media/mediaText';
 import { MediaImage } from '../MediaImage';
 import { PlaybackBar } from '../PlaybackBar';
 import { VideoAnnotations } from '../VideoAnnotations';
+
 import { ZoomableView } from './ZoomableView';
 
 /** The thumbnail stands in until the file is on the phone, and when it cannot be fetched. */

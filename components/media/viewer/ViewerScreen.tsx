@@ -15,6 +15,7 @@ import { MINUTE_MS } from '@/services/time/durations';
 
 import { MediaScreen } from '../MediaScreen';
 import { PinTag } from '../PinTag';
+
 import { ViewerContent } from './ViewerContent';
 
 export function ViewerScreen({ id }: { id: string }): ReactElement {

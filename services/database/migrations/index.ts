@@ -1,4 +1,5 @@
 import type { Migrations } from '../applyMigrations';
+
 import { alertsMigrations } from './alerts';
 import { coreMigrations } from './core';
 import { directoryMigrations } from './directory';
