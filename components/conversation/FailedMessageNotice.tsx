@@ -22,13 +22,13 @@ export function FailedMessageNotice({ message, commands }: FailedMessageNoticePr
         {describeFailure(message.failureCode)}
       </AppText>
       <View style={styles.actions}>
+        <Chip label="Retry" icon="refresh" onPress={() => commands.retryMessage(message.id)} />
         <Chip
           label="Delete"
           icon="trash-outline"
           tone="danger"
           onPress={() => setIsConfirmingDelete(true)}
         />
-        <Chip label="Retry" icon="refresh" onPress={() => commands.retryMessage(message.id)} />
       </View>
       <ConfirmDialog
         isVisible={isConfirmingDelete}
