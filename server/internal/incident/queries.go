@@ -3,8 +3,6 @@ package incident
 import (
 	"context"
 	"fmt"
-	"strconv"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,7 +11,7 @@ import (
 	"readback/internal/core"
 	"readback/internal/database"
 	"readback/internal/database/store"
-	"readback/internal/problem"
+	"readback/internal/paging"
 )
 
 const (
@@ -21,9 +19,6 @@ const (
 	// recentPeriod is how long an ended incident stays in the snapshot.
 	recentPeriod = 24 * time.Hour
 )
-
-// firstPageTime is later than the report time of any incident.
-var firstPageTime = time.Date(9999, 1, 1, 0, 0, 0, 0, time.UTC)
 
 // Get returns one of the agency's incidents.
 func (s *Service) Get(ctx context.Context, caller core.Caller, id uuid.UUID) (api.Incident, error) {
@@ -37,14 +32,13 @@ func (s *Service) Get(ctx context.Context, caller core.Caller, id uuid.UUID) (ap
 
 // List returns one page of the agency's incidents, most recently reported first.
 func (s *Service) List(ctx context.Context, caller core.Caller, parameters api.ListIncidentsParams) (page api.IncidentList, err error) {
+	cursor, err := paging.ParseCursor(parameters.Cursor, paging.EndOfTime)
+	if err != nil {
+		return page, err
+	}
 	query := store.ListIncidentPageParams{
 		AgencyID: caller.AgencyID, IncludesEnded: parameters.Status != nil && *parameters.Status == api.IncidentFilterAll,
-		BeforeReportedAt: firstPageTime, RowLimit: pageSize + 1,
-	}
-	if parameters.Cursor != nil {
-		if query.BeforeReportedAt, query.BeforeID, err = parsePageCursor(*parameters.Cursor); err != nil {
-			return page, err
-		}
+		BeforeReportedAt: cursor.Time, BeforeID: cursor.ID, RowLimit: pageSize + 1,
 	}
 	err = database.ReadConsistently(ctx, s.Pool, func(queries *store.Queries) error {
 		rows, err := queries.ListIncidentPage(ctx, query)
@@ -53,28 +47,14 @@ func (s *Service) List(ctx context.Context, caller core.Caller, parameters api.L
 		}
 		if len(rows) > pageSize {
 			rows = rows[:pageSize]
-			page.NextCursor = new(formatPageCursor(rows[pageSize-1]))
+			lastRow := rows[pageSize-1]
+			page.NextCursor = paging.Cursor{Time: lastRow.ReportedAt, ID: lastRow.ID}.Format()
 		}
 		records, err := s.decodeRows(ctx, queries, rows)
 		page.Items = toIncidents(records)
 		return err
 	})
 	return page, err
-}
-
-func formatPageCursor(row store.Incident) string {
-	return fmt.Sprintf("%d_%s", row.ReportedAt.UnixMicro(), row.ID)
-}
-
-func parsePageCursor(cursor string) (time.Time, uuid.UUID, error) {
-	timeText, idText, _ := strings.Cut(cursor, "_")
-	microseconds, timeErr := strconv.ParseInt(timeText, 10, 64)
-	id, idErr := uuid.Parse(idText)
-	reportedAt := time.UnixMicro(microseconds)
-	if timeErr != nil || idErr != nil || reportedAt.Year() < 1 {
-		return time.Time{}, uuid.Nil, problem.Invalid("cursor", "must be the nextCursor of an earlier page")
-	}
-	return reportedAt, id, nil
 }
 
 // ListSnapshotIncidents returns the agency's active incidents and those that ended in the last 24 hours.

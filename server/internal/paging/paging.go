@@ -35,7 +35,7 @@ func ParseCursor(text *string, start time.Time) (Cursor, error) {
 	microseconds, timeErr := strconv.ParseInt(timeText, 10, 64)
 	id, idErr := uuid.Parse(idText)
 	instant := time.UnixMicro(microseconds).UTC()
-	if timeErr != nil || idErr != nil || instant.Year() < 0 || instant.After(EndOfTime) {
+	if timeErr != nil || idErr != nil || instant.Year() < 1 || instant.After(EndOfTime) {
 		return Cursor{}, problem.Invalid("cursor", "must be the nextCursor of an earlier page")
 	}
 	return Cursor{Time: instant, ID: id}, nil
