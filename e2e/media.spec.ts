@@ -1,6 +1,7 @@
 import { offsetFromScene } from '@/dev/seed/scene';
 import { ApiUser } from '@/dev/server/apiUser';
 import { formatCoordinate } from '@/services/geo/format';
+import { MINUTE_MS } from '@/services/time/durations';
 
 import { expect, test } from './support/fixtures';
 import {
@@ -15,7 +16,6 @@ import {
 import { createOrientedJpeg, sampleImage } from './support/testImages';
 
 const CAPTURE_POSITION = offsetFromScene(120, -40);
-const MINUTE_MS = 60_000;
 
 async function waitForItem(server) {
   const commander = await ApiUser.signIn(server, 'cho');

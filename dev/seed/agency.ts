@@ -1,9 +1,9 @@
 import type { LicenseStatus, LicenseType } from '@/services/api/schema';
+import { DAY_MS } from '@/services/time/durations';
 import path from 'node:path';
 
 import type { DevServer } from '../server/startDevServer';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const ROSTER_PATH = path.join(__dirname, 'roster.csv');
 
 /** The people in roster.csv. */
